@@ -1,0 +1,66 @@
+// Each layer may import only from those after it.
+const layers = [
+  'navigation',
+  'screens',
+  'hooks',
+  'redux',
+  'services',
+  'core',
+].map(name => `./src/${name}`);
+
+const oneWay = layers
+  .slice(1)
+  .map((target, index) => ({ target, from: layers.slice(0, index + 1) }));
+
+const presentation = ['./src/components', './src/themes', './src/constants'];
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  plugins: ['import'],
+  ignorePatterns: ['dist', 'out', 'android', 'ios', 'coverage'],
+  settings: {
+    'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } },
+    'import/parsers': { '@typescript-eslint/parser': ['.ts', '.tsx'] },
+    'import/extensions': ['.ts', '.tsx'],
+    'import/ignore': ['node_modules'],
+  },
+  rules: {
+    'import/no-cycle': ['error', { ignoreExternal: true }],
+    'import/no-restricted-paths': [
+      'error',
+      {
+        zones: [
+          ...oneWay,
+          { target: presentation, from: layers.slice(0, -1) },
+          { target: layers.slice(3), from: presentation },
+          { target: './src', from: ['./__tests__', './__mocks__', './e2e'] },
+        ],
+      },
+    ],
+  },
+  overrides: [
+    {
+      files: ['*.mts'],
+      parser: '@typescript-eslint/parser',
+    },
+    {
+      files: ['App.tsx', 'src/**/*.ts', 'src/**/*.tsx', 'preview/**'],
+      rules: {
+        '@typescript-eslint/no-explicit-any': 'error',
+        '@typescript-eslint/explicit-module-boundary-types': 'error',
+      },
+    },
+    {
+      files: ['src/core/**'],
+      rules: {
+        'no-restricted-imports': [
+          'error',
+          { patterns: ['react', 'react-*', '@react-*', '@reduxjs/*'] },
+        ],
+      },
+    },
+    { files: ['scripts/**', 'e2e/**', '__*__/**'], env: { node: true } },
+    { files: ['__*__/**'], env: { jest: true } },
+  ],
+};
