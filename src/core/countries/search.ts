@@ -1,0 +1,70 @@
+import { COUNTRY_CODES, spellingsOf, type CountryCode } from './countries';
+
+interface Entry {
+  readonly code: CountryCode;
+  readonly spellings: readonly string[];
+}
+
+/** Drops case, accents and punctuation, so that "U.S.A." equals "usa". */
+function fold(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f.'’]/g, '')
+    .replace(/&/g, ' and ')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim()
+    .replace(/^the /, '')
+    .replace(/\bst /, 'saint ');
+}
+
+let entries: readonly Entry[] | undefined;
+
+// Built on first use, to keep it out of the launch.
+function entriesByName(): readonly Entry[] {
+  entries ??= COUNTRY_CODES.map(code => ({
+    code,
+    spellings: spellingsOf(code).map(fold),
+  })).sort((a, b) => (a.spellings[0] < b.spellings[0] ? -1 : 1));
+  return entries;
+}
+
+/** The countries that go by exactly this text: two for "Congo". */
+export function countriesCalled(text: string): CountryCode[] {
+  const wanted = fold(text);
+  return entriesByName()
+    .filter(entry => entry.spellings.includes(wanted))
+    .map(entry => entry.code);
+}
+
+function closeness({ spellings }: Entry, wanted: string): number {
+  if (spellings.includes(wanted)) {
+    return 4;
+  }
+  if (spellings[0].startsWith(wanted)) {
+    return 3;
+  }
+  if (spellings.some(spelling => ` ${spelling}`.includes(` ${wanted}`))) {
+    return 2;
+  }
+  return spellings[0].includes(wanted) ? 1 : 0;
+}
+
+/** Best matches first; among equals the recent countries, then by name. */
+export function searchCountries(
+  query: string,
+  recent: readonly CountryCode[] = [],
+): CountryCode[] {
+  const wanted = fold(query);
+  return entriesByName()
+    .map((entry, position) => ({
+      code: entry.code,
+      score: closeness(entry, wanted),
+      position: recent.includes(entry.code)
+        ? recent.indexOf(entry.code) - recent.length
+        : position,
+    }))
+    .filter(match => match.score > 0)
+    .sort((a, b) => b.score - a.score || a.position - b.position)
+    .map(match => match.code);
+}
