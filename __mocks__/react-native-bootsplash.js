@@ -1,0 +1,8 @@
+let visible = true;
+
+module.exports = {
+  hide: async () => {
+    visible = false;
+  },
+  isVisible: () => visible,
+};
