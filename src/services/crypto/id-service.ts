@@ -1,0 +1,5 @@
+import QuickCrypto from 'react-native-quick-crypto';
+
+export function newId(): string {
+  return QuickCrypto.randomUUID();
+}

@@ -1,0 +1,2 @@
+/** Relative to the documents directory, where SQLite's `location` starts too. */
+export const DATA_FOLDER_NAME = 'data';

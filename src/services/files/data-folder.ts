@@ -1,0 +1,14 @@
+import RNFS from 'react-native-fs';
+import { DATA_FOLDER_NAME } from './data-folder-name';
+
+export { DATA_FOLDER_NAME };
+
+/**
+ * Creates the one folder that holds everything stored, and keeps it out of
+ * iCloud backups. Its path changes with each iOS update, so never store it.
+ */
+export async function prepareDataFolder(): Promise<string> {
+  const path = `${RNFS.DocumentDirectoryPath}/${DATA_FOLDER_NAME}`;
+  await RNFS.mkdir(path, { NSURLIsExcludedFromBackupKey: true });
+  return path;
+}

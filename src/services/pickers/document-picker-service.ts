@@ -1,0 +1,76 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+  type DocumentPickerResponse,
+} from '@react-native-documents/picker';
+import { NoSpaceError, Refusal } from '../../core/errors';
+import { files } from '../files/file-service';
+import { pathOfUri } from '../files/file-system';
+import {
+  checkPickedSize,
+  type PickKind,
+  type PickRequest,
+  type ReadPicked,
+} from './picked-file';
+import { leavingNoCopies } from './picker-copies';
+
+// Android's providers label CSV files in many ways, and grey out the rest.
+const TYPES: Record<PickKind, string> = {
+  pdf: types.pdf,
+  csv: types.allFiles,
+  any: types.allFiles,
+};
+
+async function choose(kind: PickKind): Promise<DocumentPickerResponse | null> {
+  try {
+    const [chosen] = await pick({ type: TYPES[kind] });
+    return chosen;
+  } catch (error) {
+    if (
+      isErrorWithCode(error) &&
+      error.code === errorCodes.OPERATION_CANCELED
+    ) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+async function copyToCache(uri: string): Promise<string> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'success') {
+    return pathOfUri(copy.localUri);
+  }
+  throw /ENOSPC|enough space/i.test(copy.copyError)
+    ? new NoSpaceError()
+    : new Refusal(
+        'This file could not be read. If it is in cloud storage, download it first.',
+      );
+}
+
+/** Resolves with what `read` gives, or with null when the traveller cancels. */
+export function withPickedFile<Result>(
+  { kind, maxBytes }: PickRequest,
+  read: ReadPicked<Result>,
+): Promise<Result | null> {
+  return leavingNoCopies(async () => {
+    const chosen = await choose(kind);
+    if (!chosen) {
+      return null;
+    }
+    // Some providers give no size, or 0, until the file has been copied.
+    if (chosen.size) {
+      checkPickedSize(chosen.size, maxBytes);
+    }
+    const path = await copyToCache(chosen.uri);
+    const size = await files.sizeOf(path);
+    checkPickedSize(size, maxBytes);
+    return read({ name: chosen.name ?? 'File', size, path });
+  });
+}
