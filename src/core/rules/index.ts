@@ -1,1 +1,4 @@
+export * from './citizens';
 export * from './rule';
+export * from './schengen-area';
+export * from './status';

@@ -1,0 +1,65 @@
+import { LAST_DAY } from '../calendar';
+import type { LogChange, Stay, StayDraft } from './stay';
+
+const STILL_THERE = LAST_DAY + 1;
+
+/** Oldest first. On one arrival date, day trips lead and the open stay is last. */
+export function compareDates(a: StayDraft, b: StayDraft): number {
+  return (
+    a.arrival - b.arrival ||
+    (a.departure ?? STILL_THERE) - (b.departure ?? STILL_THERE)
+  );
+}
+
+function compareText(a: string, b: string): number {
+  return Number(a > b) - Number(a < b);
+}
+
+/** The order of the log. Day trips on one date keep the order of entry. */
+export function compareStays(a: Stay, b: Stay): number {
+  return (
+    compareDates(a, b) ||
+    compareText(a.createdAt, b.createdAt) ||
+    compareText(a.id, b.id)
+  );
+}
+
+/** The first index that passes a test which, once passed, stays passed. */
+export function firstIndexWhere(
+  length: number,
+  passes: (index: number) => boolean,
+): number {
+  let low = 0;
+  let high = length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (passes(middle)) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
+/** Takes and gives a log in the order of compareStays. */
+export function applyChange(
+  stays: readonly Stay[],
+  { saved, removedIds }: LogChange,
+): readonly Stay[] {
+  const outgoing = new Set(removedIds.concat(saved.map(stay => stay.id)));
+  const kept = stays.filter(stay => !outgoing.has(stay.id));
+  const merged: Stay[] = [];
+  let next = 0;
+  for (const stay of [...saved].sort(compareStays)) {
+    const place = firstIndexWhere(
+      kept.length,
+      index => compareStays(kept[index], stay) > 0,
+    );
+    while (next < place) {
+      merged.push(kept[next++]);
+    }
+    merged.push(stay);
+  }
+  return merged.concat(kept.slice(next));
+}
