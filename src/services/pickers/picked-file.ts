@@ -8,6 +8,11 @@ export interface PickRequest {
   readonly maxBytes: number;
 }
 
+export interface PhotoRequest {
+  readonly source: 'camera' | 'library';
+  readonly maxBytes: number;
+}
+
 /** A private copy that `files` can read until the callback settles. */
 export interface PickedFile {
   readonly name: string;

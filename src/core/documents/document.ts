@@ -1,0 +1,97 @@
+import { z } from 'zod';
+import { FIRST_DAY, LAST_DAY, type Day } from '../calendar';
+import { isCountryCode } from '../countries';
+
+export const DOCUMENT_TYPES = [
+  'passport',
+  'visa',
+  'nomad_visa',
+  'green_card',
+  'residence_permit',
+  'other',
+] as const;
+
+export type DocumentType = (typeof DOCUMENT_TYPES)[number];
+
+export const DOCUMENT_TYPE_NAMES: Record<
+  DocumentType,
+  { readonly one: string; readonly many: string }
+> = {
+  passport: { one: 'Passport', many: 'Passports' },
+  visa: { one: 'Visa', many: 'Visas' },
+  nomad_visa: { one: 'Digital nomad visa', many: 'Digital nomad visas' },
+  green_card: { one: 'Green card', many: 'Green cards' },
+  residence_permit: { one: 'Residence permit', many: 'Residence permits' },
+  other: { one: 'Other', many: 'Other documents' },
+};
+
+export const MAX_TITLE_LENGTH = 80;
+export const MAX_NUMBER_LENGTH = 60;
+export const MAX_DOCUMENT_NOTES_LENGTH = 2000;
+
+function text(name: string, limit: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(limit, `Keep the ${name} to ${limit} characters.`);
+}
+
+const optionalDay = z.number().int().min(FIRST_DAY).max(LAST_DAY).nullable();
+
+/** The rules for the form and for every write. */
+export const documentSchema = z
+  .object({
+    type: z.enum(DOCUMENT_TYPES),
+    title: text('title', MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
+    issuingCountry: z
+      .string()
+      .refine(isCountryCode, 'Choose a country from the list.')
+      .nullable(),
+    number: text('number', MAX_NUMBER_LENGTH),
+    issueDate: optionalDay,
+    expiryDate: optionalDay,
+    isPassport: z.boolean(),
+    notes: text('notes', MAX_DOCUMENT_NOTES_LENGTH),
+  })
+  .refine(
+    ({ issueDate, expiryDate }) =>
+      issueDate === null || expiryDate === null || issueDate <= expiryDate,
+    {
+      path: ['expiryDate'],
+      message: 'The expiry date is before the issue date.',
+    },
+  );
+
+/** What the traveller enters. */
+export type DocumentDraft = z.infer<typeof documentSchema>;
+
+export interface TravelDocument extends DocumentDraft {
+  readonly id: string;
+  readonly createdAt: string;
+  readonly attachmentIds: readonly string[];
+}
+
+/** All that can be read of a document while the vault is locked. */
+export interface DocumentExpiry {
+  readonly id: string;
+  readonly type: DocumentType;
+  readonly isPassport: boolean;
+  readonly expiryDate: Day | null;
+}
+
+export const BLANK_DOCUMENT: DocumentDraft = {
+  type: 'passport',
+  title: '',
+  issuingCountry: null,
+  number: '',
+  issueDate: null,
+  expiryDate: null,
+  isPassport: false,
+  notes: '',
+};
+
+export function countsAsPassport(
+  document: Pick<DocumentExpiry, 'type' | 'isPassport'>,
+): boolean {
+  return document.type === 'passport' || document.isPassport;
+}

@@ -1,0 +1,1 @@
+export type OwnerCheck = 'passed' | 'failed' | 'no_screen_lock';
