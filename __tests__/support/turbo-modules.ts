@@ -1,4 +1,5 @@
 // Stand-ins for the app's own Kotlin and Swift, under the real adapters.
+import { LocalStore } from '../../src/services/purchases/local-store';
 
 export const mockScreenPrivacy = {
   hidden: false,
@@ -7,7 +8,16 @@ export const mockScreenPrivacy = {
   },
 };
 
+export const mockStore = new LocalStore();
+
 jest.mock('../../src/services/native/NativeScreenPrivacy', () => ({
   __esModule: true,
   default: mockScreenPrivacy,
 }));
+
+jest.mock('../../src/services/native/NativeStoreBilling', () => ({
+  __esModule: true,
+  default: mockStore,
+}));
+
+beforeEach(() => mockStore.reset());
