@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">TravelDayTracker</string>
+    <string name="app_name">Travel Day Tracker</string>
 </resources>

@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#62C268</color>
+</resources>
