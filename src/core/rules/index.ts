@@ -1,4 +1,4 @@
-export * from './citizens';
 export * from './rule';
 export * from './schengen-area';
+export * from './scope';
 export * from './status';

@@ -1,0 +1,100 @@
+import type { Day, DayRange } from '../calendar';
+import type { CountryCode } from '../countries';
+import { StayFinder, datesOf, hasRunInto, type Stay } from '../stays';
+import { Runs } from './runs';
+
+/** The log as it stands on one date. Every figure is worked out from this. */
+export interface History {
+  readonly today: Day;
+  /** Oldest first. */
+  readonly stays: readonly Stay[];
+  /** The stay without a departure, whether or not it has begun. */
+  readonly openStay: Stay | null;
+  readonly finder: StayFinder<Stay>;
+}
+
+export function indexHistory(stays: readonly Stay[], today: Day): History {
+  const finder = new StayFinder(stays, today);
+  const openStay = finder.open[finder.open.length - 1] ?? null;
+  return { today, stays: finder.stays, openStay, finder };
+}
+
+/** Work that is done on first use, and kept for as long as its history is. */
+export function perHistory<T extends object>(
+  build: (history: History) => T,
+): (history: History) => T {
+  const built = new WeakMap<History, T>();
+  return history => {
+    const value = built.get(history) ?? build(history);
+    built.set(history, value);
+    return value;
+  };
+}
+
+const placesByCountry = perHistory(({ stays }) => {
+  const places: Partial<Record<CountryCode, number[]>> = {};
+  for (let place = 0; place < stays.length; place++) {
+    (places[stays[place].countryCode] ??= []).push(place);
+  }
+  return places;
+});
+
+/** Oldest first. */
+export function staysIn(
+  history: History,
+  countries: readonly CountryCode[],
+): Stay[] {
+  const byCountry = placesByCountry(history);
+  const none: number[] = [];
+  const places = new Int32Array(
+    none.concat(...countries.map(code => byCountry[code] ?? none)),
+  ).sort();
+  const stays: Stay[] = [];
+  for (let index = 0; index < places.length; index++) {
+    stays.push(history.stays[places[index]]);
+  }
+  return stays;
+}
+
+/** The stays that cover any date of the range, oldest first. */
+export function staysTouching(history: History, range: DayRange): Stay[] {
+  return history.finder.touching(range);
+}
+
+export function staysOn(history: History, day: Day): Stay[] {
+  return staysTouching(history, { from: day, to: day });
+}
+
+/** The open stay if it has begun, or else the last to arrive of today's stays. */
+export function currentStay(history: History): Stay | null {
+  const { openStay, today } = history;
+  return openStay && openStay.arrival <= today
+    ? openStay
+    : staysOn(history, today).pop() ?? null;
+}
+
+export interface UnsettledTrip {
+  readonly openStay: Stay;
+  readonly plan: Stay;
+}
+
+/** The first plan whose arrival has passed while a stay was left open. */
+export function unsettledTrip(history: History): UnsettledTrip | null {
+  const { openStay, today, finder } = history;
+  if (openStay === null) {
+    return null;
+  }
+  const plan = finder.find(
+    datesOf(openStay, today),
+    stay => stay.arrival < today && hasRunInto(openStay, stay, today),
+  );
+  return plan && { openStay, plan };
+}
+
+/** The runs of dates in the range, up to today, that no stay covers. */
+export function unloggedGaps(history: History, range: DayRange): DayRange[] {
+  const { today } = history;
+  const past = { from: range.from, to: Math.min(range.to, today) };
+  const logged = staysTouching(history, past).map(stay => datesOf(stay, today));
+  return new Runs(logged).gapsIn(past);
+}

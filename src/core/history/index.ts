@@ -1,0 +1,4 @@
+export * from './day-set';
+export * from './history';
+export * from './runs';
+export * from './scenarios';

@@ -1,0 +1,132 @@
+import { lengthOf, type Day, type DayRange } from '../calendar';
+import type { DaySet } from './day-set';
+
+/** How many of the ascending values are at most the limit. */
+function countAtMost(values: readonly number[], limit: number): number {
+  // firstIndexWhere would cost a call a step, in the engine's innermost loop.
+  let low = 0;
+  let high = values.length;
+  while (low < high) {
+    // eslint-disable-next-line no-bitwise
+    const middle = (low + high) >> 1;
+    if (values[middle] > limit) {
+      high = middle;
+    } else {
+      low = middle + 1;
+    }
+  }
+  return low;
+}
+
+/** Dates held as unbroken runs, so that a decade costs no more than a day. */
+export class Runs implements DaySet {
+  private readonly starts: Day[] = [];
+  private readonly ends: Day[] = [];
+  /** How many dates come before each run. */
+  private readonly before: number[] = [];
+  private readonly size: number;
+
+  /** The ranges may overlap and come in any order. */
+  constructor(ranges: readonly DayRange[]) {
+    const { starts, ends, before } = this;
+    let end = -Infinity;
+    let size = 0;
+    for (const { from, to } of byStart(ranges)) {
+      if (from > end + 1) {
+        starts.push(from);
+        before.push(size);
+        end = from - 1;
+      }
+      if (to > end) {
+        size += to - end;
+        end = to;
+        ends[starts.length - 1] = to;
+      }
+    }
+    this.size = size;
+  }
+
+  rank(day: Day): number {
+    const run = countAtMost(this.starts, day) - 1;
+    if (run < 0) {
+      return 0;
+    }
+    const end = this.ends[run];
+    return this.before[run] + (day < end ? day : end) - this.starts[run] + 1;
+  }
+
+  nth(position: number): Day {
+    if (position > this.size) {
+      return Infinity;
+    }
+    const run = countAtMost(this.before, position - 1) - 1;
+    return this.starts[run] + position - 1 - this.before[run];
+  }
+
+  /** The first date from this one on that is not in the set. */
+  gapFrom(day: Day): Day {
+    const run = countAtMost(this.starts, day) - 1;
+    return run < 0 ? day : Math.max(day, this.ends[run] + 1);
+  }
+
+  runsIn({ from, to }: DayRange): DayRange[] {
+    const { starts, ends } = this;
+    const runs: DayRange[] = [];
+    let run = countAtMost(ends, from - 1);
+    for (; from <= to && run < starts.length && starts[run] <= to; run++) {
+      runs.push({
+        from: Math.max(from, starts[run]),
+        to: Math.min(to, ends[run]),
+      });
+    }
+    return runs;
+  }
+
+  gapsIn(range: DayRange): DayRange[] {
+    const gaps: DayRange[] = [];
+    let from = range.from;
+    for (const run of this.runsIn(range)) {
+      if (run.from > from) {
+        gaps.push({ from, to: run.from - 1 });
+      }
+      from = run.to + 1;
+    }
+    return from <= range.to ? [...gaps, { from, to: range.to }] : gaps;
+  }
+}
+
+function byStart(ranges: readonly DayRange[]): readonly DayRange[] {
+  for (let index = 1; index < ranges.length; index++) {
+    if (ranges[index - 1].from > ranges[index].from) {
+      return [...ranges].sort((a, b) => a.from - b.from);
+    }
+  }
+  return ranges;
+}
+
+/** The same set, with answers inside a range looked up instead of searched for. */
+export function tabulated(days: Runs, range: DayRange): DaySet {
+  const { from, to } = range;
+  const before = days.rank(from - 1);
+  const ranks = new Int32Array(lengthOf(range)).fill(before);
+  const members: Day[] = [];
+  const runs = days.runsIn(range);
+  runs.forEach((run, index) => {
+    for (let day = run.from; day <= run.to; day++) {
+      ranks[day - from] = before + members.push(day);
+    }
+    const next = index + 1 < runs.length ? runs[index + 1].from : to + 1;
+    ranks.fill(before + members.length, run.to - from, next - from);
+  });
+  const last = before + members.length;
+  const following = days.nth(last + 1);
+  return {
+    rank: day => (day < from || day > to ? days.rank(day) : ranks[day - from]),
+    nth: position => {
+      if (position > before && position <= last) {
+        return members[position - before - 1];
+      }
+      return position === last + 1 ? following : days.nth(position);
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './detail';
+export * from './planner';
+export * from './schengen';

@@ -1,0 +1,133 @@
+import { taxYearOf, ukTaxYear, type Day, type DayRange } from '../calendar';
+import type { CountryCode } from '../countries';
+import {
+  summarise,
+  tenseOf,
+  visitTo,
+  type Summary,
+  type Tense,
+} from '../forecast';
+import { Runs, countIn, staysTouching, type History } from '../history';
+import type { Rule } from '../rules';
+import type { UkAnswers } from '../settings';
+import { datesOf, type Stay } from '../stays';
+import { nightsOf, ukMeter, ukNights, ukStaysTouching } from './midnights';
+import {
+  priorResidence,
+  yearReaching,
+  type PriorResidence,
+  type YearCount,
+} from './prior-residence';
+import {
+  NINETY_DAY_TIE,
+  overseasThreshold,
+  ukFigures,
+  type UkFigures,
+} from './ties';
+
+export interface UkYear {
+  readonly taxYear: number;
+  readonly tense: Tense;
+  readonly window: DayRange;
+  readonly prior: PriorResidence;
+  readonly overseasThreshold: number;
+  /** The later of the two years before with more than 90 days, if either has. */
+  readonly ninetyDayTie: YearCount | null;
+  /** Midnights up to tonight's. For a past year, that is all of them. */
+  readonly soFar: UkFigures;
+  readonly withPlans: UkFigures;
+}
+
+export function ukYear(
+  history: History,
+  answers: UkAnswers,
+  taxYear: number,
+): UkYear {
+  const { today } = history;
+  const window = ukTaxYear(taxYear);
+  const prior = priorResidence(history, answers, taxYear);
+  const stays = ukStaysTouching(history, window);
+  const dates = new Runs(stays.map(stay => datesOf(stay, today)));
+  const nights = new Runs(nightsOf(stays, today));
+  const figuresUpTo = (to: Day): UkFigures =>
+    ukFigures(
+      countIn(ukNights(history), window.from, to),
+      countIn(dates, window.from, to) - countIn(nights, window.from, to),
+      prior.resident,
+    );
+  return {
+    taxYear,
+    tense: tenseOf(window, today),
+    window,
+    prior,
+    overseasThreshold: overseasThreshold(prior.resident),
+    ninetyDayTie: yearReaching(
+      history,
+      NINETY_DAY_TIE + 1,
+      taxYear - 2,
+      taxYear - 1,
+    ),
+    soFar: figuresUpTo(Math.min(today, window.to)),
+    withPlans: figuresUpTo(window.to),
+  };
+}
+
+export interface CountryTie {
+  readonly holds: boolean;
+  /** Every UK midnight so far: this tie knows no exemptions. */
+  readonly ukMidnights: number;
+  /** The other country with the most midnights so far. */
+  readonly rival: {
+    readonly countryCode: CountryCode;
+    readonly midnights: number;
+  } | null;
+}
+
+/** Null without prior residence, when it is not one of the ties. */
+export function countryTie(
+  history: History,
+  { prior, window }: UkYear,
+): CountryTie | null {
+  if (!prior.resident) {
+    return null;
+  }
+  const { today } = history;
+  const soFar = { from: window.from, to: Math.min(window.to, today) };
+  const byCountry: Record<CountryCode, Stay[]> = {};
+  for (const stay of staysTouching(history, soFar)) {
+    (byCountry[stay.countryCode] ??= []).push(stay);
+  }
+  let ukMidnights = 0;
+  let rival: CountryTie['rival'] = null;
+  for (const [countryCode, stays] of Object.entries(byCountry)) {
+    const midnights = countIn(
+      new Runs(nightsOf(stays, today)),
+      soFar.from,
+      soFar.to,
+    );
+    if (countryCode === 'GB') {
+      ukMidnights = midnights;
+    } else if (midnights > (rival?.midnights ?? 0)) {
+      rival = { countryCode, midnights };
+    }
+  }
+  const holds = ukMidnights > 0 && ukMidnights >= (rival?.midnights ?? 0);
+  return { holds, ukMidnights, rival };
+}
+
+export interface UkSummary extends Summary {
+  readonly kind: 'uk_srt';
+  readonly year: UkYear;
+}
+
+export function ukSummary(
+  history: History,
+  rule: Rule,
+  answers: UkAnswers,
+): UkSummary {
+  return {
+    ...summarise(ukMeter(history, rule), visitTo('GB')),
+    kind: 'uk_srt',
+    year: ukYear(history, answers, taxYearOf(history.today)),
+  };
+}

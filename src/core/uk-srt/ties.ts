@@ -1,0 +1,83 @@
+export const AUTOMATIC_UK_DAYS = 183;
+export const DEEMING_FREE_DATES = 30;
+export const DEEMING_TIES = 3;
+export const NINETY_DAY_TIE = 90;
+
+/** The limits that the traveller may choose to stay under. */
+export const UK_THRESHOLDS: readonly number[] = [16, 46, 91, 121, 183];
+
+export interface TiesRow {
+  readonly fromDays: number;
+  readonly toDays: number;
+  /** The ties that mean residence. */
+  readonly withPriorResidence: number;
+  /** Null where the overseas test applies instead. */
+  readonly without: number | null;
+}
+
+export const TIES_TABLE: readonly TiesRow[] = [
+  { fromDays: 16, toDays: 45, withPriorResidence: 4, without: null },
+  { fromDays: 46, toDays: 90, withPriorResidence: 3, without: 4 },
+  { fromDays: 91, toDays: 120, withPriorResidence: 2, without: 3 },
+  { fromDays: 121, toDays: 182, withPriorResidence: 1, without: 2 },
+];
+
+export function overseasThreshold(priorResident: boolean): number {
+  return priorResident ? 16 : 46;
+}
+
+export type UkStanding = 'overseas' | 'ties' | 'automatic_uk';
+
+export interface UkFigures {
+  readonly days: number;
+  readonly automaticOverseas: boolean;
+  readonly automaticUk: boolean;
+  /** 'ties' also under the overseas threshold, if deemed days would pass it. */
+  readonly standing: UkStanding;
+  /** The row of TIES_TABLE that holds `days`. */
+  readonly tiesRow: TiesRow | null;
+  readonly tiesNeeded: number | null;
+  /** Dates in the UK without a midnight there. */
+  readonly otherDates: number;
+  readonly daysIfDeemed: number;
+  readonly fewestTies: number | null;
+}
+
+function rowFor(days: number): TiesRow | null {
+  return (
+    TIES_TABLE.find(row => row.fromDays <= days && days <= row.toDays) ?? null
+  );
+}
+
+export function ukFigures(
+  days: number,
+  otherDates: number,
+  priorResident: boolean,
+): UkFigures {
+  const automaticUk = days >= AUTOMATIC_UK_DAYS;
+  const tiesRow = rowFor(days);
+  const tiesNeeded =
+    tiesRow && (priorResident ? tiesRow.withPriorResidence : tiesRow.without);
+  const deemed = priorResident
+    ? Math.max(0, otherDates - DEEMING_FREE_DATES)
+    : 0;
+  const deemedRow =
+    deemed > 0 ? rowFor(Math.min(days + deemed, AUTOMATIC_UK_DAYS - 1)) : null;
+  const fewest = Math.min(
+    tiesNeeded ?? Infinity,
+    deemedRow ? Math.max(DEEMING_TIES, deemedRow.withPriorResidence) : Infinity,
+  );
+  const fewestTies = automaticUk || fewest === Infinity ? null : fewest;
+  const belowAutomatic = fewestTies === null ? 'overseas' : 'ties';
+  return {
+    days,
+    automaticOverseas: days < overseasThreshold(priorResident),
+    automaticUk,
+    standing: automaticUk ? 'automatic_uk' : belowAutomatic,
+    tiesRow,
+    tiesNeeded,
+    otherDates,
+    daysIfDeemed: days + deemed,
+    fewestTies,
+  };
+}
