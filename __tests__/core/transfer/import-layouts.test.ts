@@ -1,0 +1,81 @@
+import fs from 'fs';
+import path from 'path';
+import expected from '../../fixtures/history-files/expected.json';
+import { Question, planImport, readSheet } from '../../../src/core/import';
+import { TODAY, planOf, staysOf } from './reading';
+
+const FR = 'FR,2026-03-01,2026-03-30';
+const US = 'US,2026-04-02,2026-04-19';
+const HEAD = 'Country,Arrival,Departure';
+const BOTH = ['FR 2026-03-01 2026-03-30', 'US 2026-04-02 2026-04-19'];
+
+test.each(Object.entries(expected))('sample %s', (name, result) => {
+  const file = path.join(__dirname, '../../fixtures/history-files', name);
+  const text = fs.readFileSync(file, 'utf8');
+  if (Array.isArray(result)) {
+    expect(staysOf(text)).toEqual(
+      result.map(([code, from, to]) => `${code} ${from} ${to ?? 'open'}`),
+    );
+  } else {
+    const read = readSheet(text);
+    const message =
+      read instanceof Question
+        ? read.text
+        : planImport(read, [], TODAY).problems[0].cause;
+    expect(message.toLowerCase()).toContain(result.refusalMentions);
+  }
+});
+
+test.each(
+  Object.entries({
+    'no headings': `${FR}\n${US}`,
+    'a title and no headings': `Trips 2026\n${FR}\n${US}`,
+    'headings in an unknown language': `Kraj,Przyjazd,Wyjazd\nFrance,2026-03-01,2026-03-30\n${US}`,
+    'German headings': `Land;Einreise;Ausreise\nFrankreich;1.3.26;30.3.26\nUSA;2.4.26;19.4.26`,
+    'program headings': `country_code,startDate,end_date\n${FR}\n${US}`,
+    'headings that mention the country': `Country visited,Date entered country,Date left country,Days in country\n${FR},30\n${US},18`,
+    'days away from home': `Left home,Back home,Where\n2026-03-01,2026-03-30,FR\n2026-04-02,2026-04-19,US`,
+    'exit before entry': `Destination,Exit date,Entry date\n${FR}\n${US}`,
+    'the end before the start': `Out,In,Country\n2026-03-30,2026-03-01,FR\n2026-04-19,2026-04-02,US`,
+    'dates that contradict the headings throughout': `${HEAD}\nFR,2026-03-30,2026-03-01\nUS,2026-04-19,2026-04-02`,
+    'a title with commas over semicolons': `Trips, visas, and more, 2026\nCountry;From;To\nFR;Mar 1, 2026;Mar 30, 2026\nUS;Apr 2, 2026;Apr 19, 2026`,
+    'details above the table': `Name,Ana\nHome,Spain,Updated,2026-05-01\nPeriod,2026-01-01,2026-12-31\n\n${HEAD}\n${FR}\n${US}`,
+    'a separator hint': `sep=;\nCountry;From;To\nFR;2026-03-01;2026-03-30\nUS;2026-04-02;2026-04-19`,
+    'two rows of headings': `,Dates,\nCountry,From,To\n,(yyyy-mm-dd),(yyyy-mm-dd)\n${FR}\n${US}`,
+    'subheadings, repeated headings and totals': `${HEAD},Days\n2026,,,\n${FR},30\nSubtotal,,,30\n\nSpring\n${HEAD},Days\n${US},18\n,,,0\nTotal days,,48\nExported 2026-05-01`,
+    'headings sorted in among the stays': `${FR}\n${HEAD}\n${US}`,
+    'an empty margin': `,,,\n,${HEAD}\n,${FR}\n,${US}`,
+    'mixed line ends': `${HEAD}\r\n${FR}\r${US}\n`,
+    'spaces before quotes': `Note, Country, From, To\n"a, b", "France", "Mar 1, 2026", "Mar 30, 2026"\n"", "USA", "Apr 2, 2026", "Apr 19, 2026"`,
+    'a table from a notes app': `| Country | From | To |\n|---|---|---|\n| FR | 2026-03-01 | 2026-03-30 |\n| US | 2026-04-02 | 2026-04-19 |`,
+    'other dates': `Booked,${HEAD},Visa expiry,Checked\n2026-01-05,${FR},2027-01-01,2026-05-01\n2026-01-09,${US},2028-01-01,2026-05-01`,
+    'times in columns of their own': `Country,Arrival date,Arrival time,Departure date,Departure time\nFR,2026-03-01,10:00,2026-03-30,11:00\nUS,2026-04-02,09:00,2026-04-19,`,
+    'other countries': `Nationality,Home country,Port of entry,${HEAD}\nCanada,Spain,FRA,${FR}\nCanada,Spain,SFO,${US}`,
+    'columns that only look like countries': `Work,Airline,Destination,From,To\nNo,AF,${FR}\nNo,UA,${US}`,
+    'a yes or no about the country': `Schengen country?,${HEAD}\nYes,${FR}\nNo,${US}`,
+    'a code and a name': `Code,Country,From,To\nFR,France,2026-03-01,2026-03-30\nUS,USA,2026-04-02,2026-04-19`,
+    'a city beside the country': `Destination,${HEAD}\nMonaco,${FR}\nBoston,${US}`,
+    'the order of day and month in a heading': `Country,From (dd/mm/yyyy),To\nFR,01/03/2026,2026-03-30\nUS,02/04/2026,2026-04-19`,
+  }),
+)('%s', (_, text) => expect(staysOf(text)).toEqual(BOTH));
+
+test('a lone open stay is read, whichever column comes first', () => {
+  for (const text of [
+    `${HEAD}\nTR,2026-05-13`,
+    'Departure,Country,Arrival\n,TR,2026-05-13',
+    'Return,Departure,Destination\n,2026-05-13,TR',
+    `${HEAD},Booked\nTR,2026-05-13,,2026-01-01`,
+  ]) {
+    expect(staysOf(text)).toEqual(['TR 2026-05-13 open']);
+  }
+});
+
+test('notes keep their commas, quotes and line breaks', () => {
+  const notesOf = text => planOf(text).toAdd.map(stay => stay.note);
+  expect(
+    notesOf(`${HEAD},Notes\n${FR},Lyon, then Nice\n${US},"a ""b""\r\nc"`),
+  ).toEqual(['Lyon, then Nice', 'a "b"\nc']);
+  expect(
+    notesOf(`${HEAD},Notes\n${FR},"Big" trip\n${US},x`.replace(/,/g, '\t')),
+  ).toEqual(['"Big" trip', 'x']);
+});

@@ -1,0 +1,42 @@
+import Papa from 'papaparse';
+import { isoOf } from '../calendar';
+import { countryName } from '../countries';
+import type { Extract, ExtractRow } from './extract';
+import { guardFormula } from './formula-guard';
+
+const HEADINGS = [
+  'Country code',
+  'Country',
+  'Arrival',
+  'Departure',
+  'Days in range',
+  'Planned',
+  'Exemption',
+  'Note',
+];
+
+function plannedWord({ spent, planned }: ExtractRow): string {
+  if (planned === 0) {
+    return 'no';
+  }
+  return spent === 0 ? 'yes' : 'partly';
+}
+
+export function csvOf({ rows }: Extract): string {
+  const lines = rows.map(row => [
+    row.stay.countryCode,
+    countryName(row.stay.countryCode),
+    isoOf(row.stay.arrival),
+    row.stay.departure === null ? null : isoOf(row.stay.departure),
+    row.spent + row.planned,
+    plannedWord(row),
+    row.stay.exemption,
+    guardFormula(row.stay.note) || null,
+  ]);
+  const table = Papa.unparse(
+    { fields: HEADINGS, data: lines },
+    { quotes: HEADINGS.map(heading => heading === 'Note') },
+  );
+  // Without the mark, Excel reads the accents as Windows-1252.
+  return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;
+}

@@ -1,0 +1,100 @@
+import { formatRange, type Day, type DayRange } from '../calendar';
+import type { CountryCode } from '../countries';
+import { Refusal } from '../errors';
+import { lastDayOf, type StayDraft } from '../stays';
+
+export interface DayTally {
+  /** Dates up to today. */
+  readonly spent: number;
+  readonly planned: number;
+}
+
+export interface ExtractRow extends DayTally {
+  readonly stay: StayDraft;
+}
+
+export interface CountryTally extends DayTally {
+  readonly countryCode: CountryCode;
+}
+
+/** The part of the log that an export holds. Tallies stop at the range's ends. */
+export interface Extract {
+  readonly range: DayRange;
+  readonly today: Day;
+  /** Oldest first. */
+  readonly rows: readonly ExtractRow[];
+}
+
+function tally(from: Day, to: Day, today: Day): DayTally {
+  return {
+    spent: Math.max(0, Math.min(to, today) - from + 1),
+    planned: Math.max(0, to - Math.max(from, today + 1) + 1),
+  };
+}
+
+export function staysTouching(
+  stays: readonly StayDraft[],
+  range: DayRange,
+  today: Day,
+): StayDraft[] {
+  return stays.filter(
+    stay => stay.arrival <= range.to && lastDayOf(stay, today) >= range.from,
+  );
+}
+
+export function extractOf(
+  stays: readonly StayDraft[],
+  range: DayRange,
+  today: Day,
+): Extract {
+  if (range.from > range.to) {
+    throw new Refusal('The last date is before the first. Change one of them.');
+  }
+  const rows = staysTouching(stays, range, today)
+    .sort(
+      (a, b) =>
+        a.arrival - b.arrival || lastDayOf(a, today) - lastDayOf(b, today),
+    )
+    .map(stay => ({
+      stay,
+      ...tally(
+        Math.max(stay.arrival, range.from),
+        Math.min(lastDayOf(stay, today), range.to),
+        today,
+      ),
+    }));
+  if (rows.length === 0) {
+    throw new Refusal(
+      `No stay falls in ${formatRange(range)}. Choose other dates.`,
+    );
+  }
+  return { range, today, rows };
+}
+
+/** Most days first. A date counts once for a country, however many stays cover it. */
+export function talliesByCountry({
+  range,
+  today,
+  rows,
+}: Extract): CountryTally[] {
+  const tallies = new Map<CountryCode, CountryTally & { through: Day }>();
+  for (const { stay } of rows) {
+    const { countryCode } = stay;
+    const before = tallies.get(countryCode) ?? {
+      spent: 0,
+      planned: 0,
+      through: range.from - 1,
+    };
+    const to = Math.min(lastDayOf(stay, today), range.to);
+    const added = tally(Math.max(stay.arrival, before.through + 1), to, today);
+    tallies.set(countryCode, {
+      countryCode,
+      spent: before.spent + added.spent,
+      planned: before.planned + added.planned,
+      through: Math.max(before.through, to),
+    });
+  }
+  return [...tallies.values()].sort(
+    (a, b) => b.spent - a.spent || b.planned - a.planned,
+  );
+}

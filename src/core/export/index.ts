@@ -1,0 +1,4 @@
+export * from './csv';
+export * from './extract';
+export * from './formula-guard';
+export * from './ranges';
