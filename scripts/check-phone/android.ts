@@ -1,0 +1,138 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { linkedPackages } from './autolinking';
+import { mentions, need, sameMembers, type Checks } from './check';
+import { appJson, filesIn, read, ROOT } from './project';
+import { elements, readXml, valuesOf } from './xml';
+
+const MAIN = 'android/app/src/main';
+const MANIFEST = `${MAIN}/AndroidManifest.xml`;
+const KOTLIN = `${MAIN}/java/com/traveldaytracker`;
+
+const RELEASE_PERMISSIONS = [
+  'ACCESS_NETWORK_STATE',
+  'BILLING',
+  'POST_NOTIFICATIONS',
+  'RECEIVE_BOOT_COMPLETED',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'VIBRATE',
+  'WAKE_LOCK',
+];
+
+// What else Notifee's core asks for. Its manifest is inside an archive.
+const NOTIFEE_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'FOREGROUND_SERVICE',
+  'INTERNET',
+  'SCHEDULE_EXACT_ALARM',
+];
+
+async function* permissions(): AsyncIterable<string> {
+  const libraries = (await linkedPackages('android'))
+    .map(name => `node_modules/${name}/android/src/main`)
+    .filter(folder => existsSync(join(ROOT, folder)))
+    .flatMap(folder => filesIn(folder, /AndroidManifest\w*\.xml$/));
+  const ours = [MANIFEST, 'android/app/src/release/AndroidManifest.xml'];
+
+  const merged = new Set(NOTIFEE_PERMISSIONS);
+  for (const manifest of [...libraries, ...ours]) {
+    for (const entry of elements(readXml(manifest), 'uses-permission')) {
+      const name = entry.getAttribute('android:name')!.split('.').pop()!;
+      if (entry.getAttribute('tools:node') === 'remove') {
+        merged.delete(name);
+      } else {
+        merged.add(name);
+      }
+    }
+  }
+  yield* sameMembers('Release permissions', [...merged], RELEASE_PERMISSIONS);
+}
+
+function* backups(): Iterable<string> {
+  yield* mentions(MANIFEST, read(MANIFEST), [
+    'android:allowBackup="false"',
+    'android:dataExtractionRules="@xml/data_extraction_rules"',
+  ]);
+  const rules = readXml(`${MAIN}/res/xml/data_extraction_rules.xml`);
+  yield* need(elements(rules, 'include').length === 0, 'A rule includes data');
+  for (const route of ['cloud-backup', 'device-transfer']) {
+    const excluded = elements(rules, route)
+      .flatMap(section => elements(section, 'exclude'))
+      .filter(rule => rule.getAttribute('path') === '.');
+    const domains = valuesOf(excluded, 'domain');
+    for (const domain of ['root', 'file', 'database', 'sharedpref']) {
+      yield* need(domains.includes(domain), `${route} takes ${domain}`);
+    }
+  }
+}
+
+function* signing(): Iterable<string> {
+  const file = 'android/app/build.gradle';
+  const gradle = read(file);
+  const [, release] = gradle.match(/buildTypes \{[^]*?release \{([^}]*)\}/)!;
+  yield* need(!/debug/i.test(release), 'A release can use the debug key');
+  yield* mentions(file, release, ['signingConfigs.findByName("release")']);
+  yield* mentions(file, gradle, [
+    'storePassword System.getenv(',
+    'keyPassword System.getenv(',
+  ]);
+}
+
+function* resources(): Iterable<string> {
+  const defined = new Set<string>();
+  for (const file of filesIn(`${MAIN}/res`, /\.\w+$/)) {
+    const [, kind, name] = file.match(/res\/([a-z]+)[^/]*\/(\w+)/)!;
+    if (kind === 'values') {
+      for (const value of elements(readXml(file), '*')) {
+        defined.add(`${value.tagName}/${value.getAttribute('name')}`);
+      }
+    } else {
+      defined.add(`${kind}/${name}`);
+    }
+  }
+  yield* need(defined.has('drawable/ic_stat_days'), 'No notification icon');
+
+  for (const file of filesIn(MAIN, /\.xml$/)) {
+    readXml(file);
+    // AppCompat's own resources start with abc_.
+    for (const [, used] of read(file).matchAll(/@([a-z]+\/(?!abc_)\w+)/g)) {
+      yield* need(defined.has(used), `${file} uses the undefined @${used}`);
+    }
+  }
+}
+
+function* wiring(): Iterable<string> {
+  const expected = {
+    'android/settings.gradle': ['expoAutolinking.useExpoModules()'],
+    'android/build.gradle': [
+      'minSdkVersion = 30',
+      'expo-root-project',
+      '@notifee/react-native/android/libs',
+    ],
+    'android/app/build.gradle': ['../../assets/fonts', 'billingclient:billing'],
+    [`${MAIN}/res/values/strings.xml`]: [`>${appJson.displayName}<`],
+    [`${KOTLIN}/MainActivity.kt`]: [
+      `"${appJson.name}"`,
+      'RNScreensFragmentFactory()',
+      'RNBootSplash.init(',
+      'ReactActivityDelegateWrapper(',
+    ],
+    [`${KOTLIN}/MainApplication.kt`]: [
+      'AppModulesPackage()',
+      'ApplicationLifecycleDispatcher.onApplicationCreate(',
+    ],
+  };
+  for (const [file, fragments] of Object.entries(expected)) {
+    yield* mentions(file, read(file), fragments);
+  }
+}
+
+export const androidChecks: Checks = {
+  'Android permissions': permissions,
+  'Android backups and device transfer are off': backups,
+  'Android release signing': signing,
+  'Android resources': resources,
+  'Android library set-up': wiring,
+};

@@ -1,0 +1,66 @@
+// Runs React Native's codegen, then holds our Kotlin and Objective-C++ to what
+// it generated: every module registered, every method there with its signature.
+import { basename } from 'node:path';
+import { mentions, need, sameMembers, type Checks } from './check';
+import { filesIn, OUT, packageJson, read, runTool } from './project';
+
+const GENERATED = `${OUT}/codegen`;
+const { name: library, jsSrcsDir, ios } = packageJson.codegenConfig;
+
+const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+function textOf(folder: string, name: RegExp): string {
+  return filesIn(folder, name).map(read).join('\n');
+}
+
+/** `boolean hidden, Promise promise` as Kotlin writes it. */
+function kotlinParameters(java: string): string {
+  return java.replace(
+    /(\w)(\w*) (\w+)/g,
+    (_, initial, rest, name) => `${name}: ${initial.toUpperCase()}${rest}`,
+  );
+}
+
+function* kotlinModule(module: string): Iterable<string> {
+  const spec = textOf(GENERATED, new RegExp(`/${module}Spec\\.java$`));
+  const methods = [...spec.matchAll(/abstract void (\w+)\((.*)\);/g)].map(
+    ([, name, java]) => `override fun ${name}(${kotlinParameters(java)})`,
+  );
+  yield* need(methods.length > 0, `No Java was generated for ${module}`);
+
+  const sources = filesIn('android/app/src', /\.kt$/).map(read);
+  const subclass = sources.find(text => text.includes(` ${module}Spec(`));
+  yield* mentions(`The Kotlin of ${module}`, subclass ?? '', methods);
+  yield* mentions('AppModulesPackage', sources.join(), [`${module}Spec.NAME`]);
+}
+
+function* objcModule(module: string): Iterable<string> {
+  const header = textOf(GENERATED, new RegExp(`/${library}/${library}\\.h$`));
+  const [protocol] = header.match(`@protocol ${module}Spec [^]*?@end`)!;
+  const className = ios.modulesProvider[module];
+  const file = `ios/AppModules/${className}.mm`;
+  yield* mentions(file, oneLine(read(file)), [
+    `@implementation ${className}`,
+    `return @"${module}";`,
+    `${module}SpecJSI>(params)`,
+    ...protocol.match(/- \([^;]+/g)!.map(method => `${oneLine(method)} {`),
+  ]);
+}
+
+async function* codegen(): AsyncIterable<string> {
+  const output = ['--outputPath', GENERATED];
+  await runTool('react-native', ['codegen', '--platform', 'all', ...output]);
+
+  const modules = filesIn(jsSrcsDir, /\/Native\w+\.ts$/).map(file =>
+    basename(file, '.ts'),
+  );
+  yield* sameMembers('iOS modules', Object.keys(ios.modulesProvider), modules);
+  for (const module of modules) {
+    yield* kotlinModule(module);
+    yield* objcModule(module);
+  }
+}
+
+export const codegenChecks: Checks = {
+  'Codegen agrees with our native modules': codegen,
+};
