@@ -1,3 +1,4 @@
 export * from './days';
 export * from './format';
 export * from './periods';
+export * from './typed-date';

@@ -1,0 +1,6 @@
+export * from './Chip';
+export * from './FloatingAddButton';
+export * from './GlyphButton';
+export * from './LinkButton';
+export * from './PillButton';
+export * from './Tappable';

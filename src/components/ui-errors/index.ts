@@ -1,0 +1,2 @@
+export * from './CrashBoundary';
+export * from './FailureView';

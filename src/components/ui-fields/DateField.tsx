@@ -1,0 +1,67 @@
+import React from 'react';
+import {
+  formatDayInFull,
+  isoOf,
+  parseTypedDate,
+  withDateDashes,
+  type Day,
+} from '../../core/calendar';
+import { GlyphButton } from '../ui-buttons';
+import { CalendarButton } from './CalendarButton';
+import { TextField, type TextFieldProps } from './TextField';
+
+interface DateFieldProps
+  extends Pick<
+    TextFieldProps,
+    'label' | 'hint' | 'error' | 'value' | 'onChange' | 'onBlur' | 'ref'
+  > {
+  /** Where the calendar opens while the field is empty. */
+  around: Day;
+  clearable?: boolean;
+}
+
+/** Eight digits reach any date equally fast; the calendar suits near ones. */
+export function DateField({
+  around,
+  clearable,
+  hint,
+  onChange,
+  ...field
+}: DateFieldProps): React.JSX.Element {
+  const day = parseTypedDate(field.value);
+  const name = field.label.toLowerCase();
+  return (
+    <TextField
+      {...field}
+      hint={day === null ? hint : formatDayInFull(day)}
+      placeholder="YYYY-MM-DD"
+      inputMode="numeric"
+      autoComplete="off"
+      selectTextOnFocus
+      onChange={text =>
+        onChange(
+          text.startsWith(field.value) || /^\d{8}$/.test(text)
+            ? withDateDashes(text)
+            : text,
+        )
+      }
+      trailing={
+        <>
+          {clearable && field.value !== '' && (
+            <GlyphButton
+              icon="close"
+              tone="dim"
+              label={`Clear ${name}`}
+              onPress={() => onChange('')}
+            />
+          )}
+          <CalendarButton
+            label={`Calendar for ${name}`}
+            day={day ?? around}
+            onPick={picked => onChange(isoOf(picked))}
+          />
+        </>
+      }
+    />
+  );
+}

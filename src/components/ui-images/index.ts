@@ -1,0 +1,2 @@
+export * from './Flag';
+export * from './Glyph';

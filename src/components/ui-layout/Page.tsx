@@ -1,0 +1,87 @@
+import React from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FLOATING_BUTTON_CLEARANCE, SPACE, themedStyles } from '../../themes';
+import { TitleBar, type TitleBarProps } from './TitleBar';
+
+interface PageProps extends Partial<TitleBarProps> {
+  children: React.ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  inTabs?: boolean;
+  /** For children that scroll themselves, such as a long list. */
+  fixed?: boolean;
+  /** Stays in view under the title. */
+  banner?: React.ReactNode;
+  /** Stays in view above the keyboard: the main action and its error. */
+  footer?: React.ReactNode;
+  floating?: React.ReactNode;
+  scrollRef?: React.Ref<ScrollView>;
+}
+
+export function Page({
+  children,
+  inTabs,
+  fixed,
+  banner,
+  footer,
+  floating,
+  scrollRef,
+  title,
+  ...bar
+}: PageProps): React.JSX.Element {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+      <View
+        style={[
+          styles.fill,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+          !inTabs && { paddingBottom: insets.bottom },
+        ]}
+      >
+        {title !== undefined && <TitleBar title={title} {...bar} />}
+        {banner}
+        {fixed ? (
+          <View style={styles.fill}>{children}</View>
+        ) : (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[
+              styles.content,
+              !!floating && styles.aboveFloating,
+            ]}
+          >
+            {children}
+          </ScrollView>
+        )}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {floating}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.background },
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACE.field,
+    padding: SPACE.gutter,
+    paddingTop: SPACE.small,
+  },
+  aboveFloating: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  footer: {
+    gap: SPACE.small,
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.medium,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+  },
+}));

@@ -1,0 +1,66 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+import type { IconName } from '../../constants';
+import { HEIGHT, SPACE, type Tone } from '../../themes';
+import { Tappable, type TappableProps } from '../ui-buttons';
+import { Glyph } from '../ui-images';
+import { Column, Row } from '../ui-layout';
+import { Words } from '../ui-texts';
+
+export interface MenuRowProps
+  extends Pick<TappableProps, 'role' | 'aria-checked' | 'disabled'> {
+  label: string;
+  hint?: string;
+  value?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** In place of the chevron. */
+  trailing?: React.ReactNode;
+  onPress: () => void;
+}
+
+export function MenuRow({
+  label,
+  hint,
+  value,
+  icon,
+  tone,
+  trailing = <Glyph name="next" size={18} tone="dim" />,
+  onPress,
+  ...rest
+}: MenuRowProps): React.JSX.Element {
+  return (
+    <Tappable
+      aria-label={[label, value, hint].filter(Boolean).join(', ')}
+      {...rest}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {icon && <Glyph name={icon} tone={tone} />}
+      <Column grow gap="none">
+        <Row wrap spread gap="tight">
+          <Words variant="row" tone={tone}>
+            {label}
+          </Words>
+          {value ? <Words tone="dim">{value}</Words> : null}
+        </Row>
+        {hint ? (
+          <Words variant="caption" tone="dim">
+            {hint}
+          </Words>
+        ) : null}
+      </Column>
+      {trailing}
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    minHeight: HEIGHT.row,
+    paddingVertical: SPACE.tight,
+  },
+});

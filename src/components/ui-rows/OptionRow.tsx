@@ -1,0 +1,72 @@
+import React from 'react';
+import { HEIGHT, RADIUS, SPACE, themedStyles } from '../../themes';
+import { Tappable } from '../ui-buttons';
+import { Glyph } from '../ui-images';
+import { Column } from '../ui-layout';
+import { Words } from '../ui-texts';
+
+interface OptionRowProps {
+  label: string;
+  hint?: string;
+  leading?: React.ReactNode;
+  selected: boolean;
+  role?: 'radio' | 'checkbox';
+  /** Outlined, for options that stand in a form and not in a sheet. */
+  boxed?: boolean;
+  onPress: () => void;
+}
+
+export function OptionRow({
+  label,
+  hint,
+  leading,
+  selected,
+  role = 'radio',
+  boxed,
+  onPress,
+}: OptionRowProps): React.JSX.Element {
+  const styles = useStyles();
+  return (
+    <Tappable
+      role={role}
+      aria-label={hint ? `${label}. ${hint}` : label}
+      aria-checked={selected}
+      onPress={() => onPress()}
+      style={[
+        styles.option,
+        boxed && styles.boxed,
+        selected && styles.selected,
+      ]}
+    >
+      {leading}
+      <Column grow gap="none">
+        <Words variant="row" tone={selected ? 'ok' : 'plain'}>
+          {label}
+        </Words>
+        {hint ? (
+          <Words variant="caption" tone="dim">
+            {hint}
+          </Words>
+        ) : null}
+      </Column>
+      {selected && <Glyph name="check" tone="ok" />}
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.medium,
+    minHeight: HEIGHT.row,
+    paddingHorizontal: SPACE.medium,
+    paddingVertical: SPACE.small,
+    borderRadius: RADIUS.item,
+  },
+  boxed: { borderWidth: 1, borderColor: palette.divider },
+  selected: {
+    backgroundColor: palette.accentTint,
+    borderColor: palette.accentText,
+  },
+}));

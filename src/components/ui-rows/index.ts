@@ -1,0 +1,6 @@
+export * from './FactRow';
+export * from './MenuRow';
+export * from './OptionList';
+export * from './OptionRow';
+export * from './SwitchRow';
+export * from './SwitchTrack';

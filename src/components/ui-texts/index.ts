@@ -1,0 +1,3 @@
+export * from './ErrorLine';
+export * from './Heading';
+export * from './Words';

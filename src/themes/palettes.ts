@@ -1,0 +1,121 @@
+export interface Palette {
+  readonly background: string;
+  readonly text: string;
+  readonly textDim: string;
+  readonly accent: string;
+  readonly onAccent: string;
+  readonly accentText: string;
+  readonly accentTint: string;
+  readonly warning: string;
+  readonly danger: string;
+  /** Text on a fill of accentText, warning, danger or textDim. */
+  readonly onTone: string;
+  readonly summaryCard: string;
+  readonly listCard: string;
+  readonly listCardBorder: string;
+  readonly input: string;
+  readonly tabBar: string;
+  readonly divider: string;
+  readonly scrim: string;
+  readonly ripple: string;
+  /** Fills that tell countries apart, each readable under `text`. */
+  readonly countryFills: readonly string[];
+  /** The same hues at full strength, for stripes and outlines. */
+  readonly countryInks: readonly string[];
+}
+
+const BRAND = { accent: '#62C268', onAccent: '#000000' };
+
+export const DARK_PALETTE: Palette = {
+  ...BRAND,
+  background: '#000000',
+  text: '#FFFFFF',
+  textDim: '#ADADAD',
+  accentText: '#62C268',
+  accentTint: '#1B331D',
+  warning: '#FFA500',
+  danger: '#FF6B6B',
+  onTone: '#000000',
+  summaryCard: '#1C1C1C',
+  listCard: '#272727',
+  listCardBorder: '#272727',
+  input: '#222222',
+  tabBar: '#111111',
+  divider: '#444444',
+  scrim: 'rgba(0, 0, 0, 0.72)',
+  ripple: 'rgba(255, 255, 255, 0.16)',
+  countryFills: [
+    '#1F4E8C',
+    '#8A3D12',
+    '#17605A',
+    '#63388F',
+    '#6B5A0C',
+    '#8C2A55',
+    '#2F6424',
+    '#4A5563',
+  ],
+  countryInks: [
+    '#6FA8F5',
+    '#F5975B',
+    '#4CC9BC',
+    '#BE93F0',
+    '#E3C83F',
+    '#F286B4',
+    '#8CD177',
+    '#A9B6C6',
+  ],
+};
+
+export const LIGHT_PALETTE: Palette = {
+  ...BRAND,
+  background: '#FFFFFF',
+  text: '#000000',
+  textDim: '#626262',
+  accentText: '#2A7531',
+  accentTint: '#E6F5E7',
+  warning: '#8F5400',
+  danger: '#C62828',
+  onTone: '#FFFFFF',
+  summaryCard: '#F6F6F6',
+  listCard: '#FFFFFF',
+  listCardBorder: '#E0E0E0',
+  input: '#F1F1F1',
+  tabBar: '#F5F5F5',
+  divider: '#E0E0E0',
+  scrim: 'rgba(0, 0, 0, 0.45)',
+  ripple: 'rgba(0, 0, 0, 0.12)',
+  countryFills: [
+    '#C5DCFB',
+    '#FBD3B8',
+    '#B6E9E3',
+    '#E0CDF8',
+    '#F3E6A1',
+    '#F9C9DE',
+    '#CBEBBF',
+    '#D5DCE4',
+  ],
+  countryInks: [
+    '#2563B8',
+    '#B5541B',
+    '#14796F',
+    '#7A43B8',
+    '#85700A',
+    '#B8356F',
+    '#3A7D2C',
+    '#5A6675',
+  ],
+};
+
+export type Tone = 'plain' | 'dim' | 'ok' | 'warning' | 'danger';
+
+const TONE_ROLES = {
+  plain: 'text',
+  dim: 'textDim',
+  ok: 'accentText',
+  warning: 'warning',
+  danger: 'danger',
+} as const;
+
+export function toneColour(palette: Palette, tone: Tone): string {
+  return palette[TONE_ROLES[tone]];
+}
