@@ -24,7 +24,6 @@ export interface Entitlement {
 
 export interface Settings extends Preferences, Entitlement {
   readonly disclaimerAcceptedAt: string | null;
-  readonly onboardedAt: string | null;
 }
 
 /** "UK resident in any of the three tax years before?", by tax year. */
@@ -38,7 +37,6 @@ export const DEFAULT_SETTINGS: Settings = {
   notifyLimits: true,
   notifyDocs: true,
   disclaimerAcceptedAt: null,
-  onboardedAt: null,
   isPro: false,
   proLicenseKey: null,
   proCheckedAt: null,

@@ -1,0 +1,2 @@
+export * from './disclaimer';
+export * from './uk-question';

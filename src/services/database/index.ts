@@ -1,0 +1,6 @@
+export * from './database';
+export * from './rule-table';
+export * from './settings-table';
+export * from './sql';
+export * from './stay-table';
+export * from './travel-record';

@@ -1,0 +1,11 @@
+import { ALERT_TABLES } from './v1/alert-tables';
+import { TRAVEL_TABLES } from './v1/travel-tables';
+import { VAULT_TABLES } from './v1/vault-tables';
+
+/**
+ * Entry n takes the database to version n + 1, in one transaction.
+ * A released entry never changes: add the next one.
+ */
+export const MIGRATIONS: readonly (readonly string[])[] = [
+  [...TRAVEL_TABLES, ...VAULT_TABLES, ...ALERT_TABLES],
+];

@@ -1,0 +1,55 @@
+import { clock } from './clock/clock-service';
+import { newId } from './crypto/id-service';
+import { createDatabase, type Database } from './database';
+import { connect } from './database/sqlite-service';
+import { createFlags, type Flags } from './flags/flags';
+import { openFlagStorage } from './flags/flags-service';
+import { lifecycle } from './lifecycle/lifecycle-service';
+import {
+  createAlertServices,
+  type AlertServices,
+} from './notifications/alert-services';
+import {
+  createUpgradeServices,
+  type UpgradeServices,
+} from './purchases/upgrade-services';
+import {
+  createTransferServices,
+  type TransferServices,
+} from './transfer/transfer-services';
+import { createTurns, type InTurn } from './turns';
+import {
+  createVaultServices,
+  type VaultServices,
+} from './vault/vault-services';
+
+/** What thunks reach the device through. */
+export interface Services
+  extends AlertServices,
+    TransferServices,
+    UpgradeServices,
+    VaultServices {
+  readonly clock: typeof clock;
+  readonly database: Database;
+  readonly flags: Flags;
+  readonly lifecycle: typeof lifecycle;
+  readonly newId: () => string;
+  /** Keeps a check and its write together. Waiting on it from inside hangs. */
+  readonly inTurn: InTurn;
+}
+
+export function createServices(): Services {
+  const database = createDatabase(connect);
+  return {
+    clock,
+    database,
+    flags: createFlags(openFlagStorage),
+    lifecycle,
+    newId,
+    inTurn: createTurns(),
+    ...createAlertServices(),
+    ...createTransferServices(),
+    ...createUpgradeServices(),
+    ...createVaultServices(database),
+  };
+}

@@ -1,0 +1,5 @@
+export type AlertServices = object;
+
+export function createAlertServices(): AlertServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type UpgradeServices = object;
+
+export function createUpgradeServices(): UpgradeServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type TransferServices = object;
+
+export function createTransferServices(): TransferServices {
+  return {};
+}

@@ -1,0 +1,7 @@
+import type { Database } from '../database';
+
+export type VaultServices = object;
+
+export function createVaultServices(_database: Database): VaultServices {
+  return {};
+}
