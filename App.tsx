@@ -1,6 +1,11 @@
 import React from 'react';
-import { View } from 'react-native';
+import { Root } from './src/navigation/Root';
+import { createTravelStore } from './src/redux/store';
+import { createServices } from './src/services';
+
+// Outside the component: Android can mount it again while the database is open.
+const store = createTravelStore(createServices());
 
 export default function App(): React.JSX.Element {
-  return <View />;
+  return <Root store={store} />;
 }

@@ -1,0 +1,54 @@
+// What a traveller does, by the labels that they see or hear.
+import { fireEvent, screen } from '@testing-library/react-native';
+import { settle } from './app';
+
+export async function tap(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await settle();
+}
+
+export const openTab = name => tap(name, 'tab');
+
+export async function type(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await settle();
+}
+
+export async function chooseCountry(field, country) {
+  await tap(new RegExp(`^${field}`));
+  await type('Search countries', country);
+  await tap(country, 'radio');
+}
+
+export async function finishOnboarding({
+  home = 'Australia',
+  alerts = 'Skip for now',
+} = {}) {
+  await tap('Get started');
+  await tap('I understand and accept');
+  await chooseCountry('Home country', home);
+  await tap('No', 'radio');
+  await tap('Continue');
+  await tap(alerts);
+}
+
+/** Fills in the Stay Editor from the Dashboard, without saving. */
+export async function enterStay(country, arrival, departure = '') {
+  await tap('Add a stay');
+  await chooseCountry('Country', country);
+  await type('Arrival', arrival);
+  await type('Departure', departure);
+}
+
+export async function addStay(...stay) {
+  await enterStay(...stay);
+  await tap('Save');
+}
+
+/** The sentence that a Dashboard card reads as. */
+export function card(ruleName) {
+  const { props } = screen.getByRole('button', {
+    name: new RegExp(`^${ruleName}`),
+  });
+  return props.accessibilityLabel;
+}

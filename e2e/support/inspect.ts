@@ -1,0 +1,107 @@
+// The checks that every screen has to pass.
+import assert from 'node:assert/strict';
+import axe from 'axe-core';
+
+const MIN_TARGET = 44;
+
+/** Runs in the page. Lists small controls, and text that is cut or off screen. */
+function layoutProblems({ minTarget }) {
+  const front =
+    [...document.querySelectorAll('[aria-modal="true"]')].pop() ??
+    document.body;
+  const shown = element =>
+    element.checkVisibility() && !element.closest('[inert]');
+  const describe = element =>
+    element.getAttribute('aria-label') ?? element.textContent;
+  const problems = [];
+
+  const controls =
+    'button, a, input, textarea, [role=button], [role=link], [role=radio], [role=checkbox], [role=switch], [role=tab]';
+  for (const element of front.querySelectorAll(controls)) {
+    const { width, height } = element.getBoundingClientRect();
+    if (
+      shown(element) &&
+      !element.closest('[aria-hidden=true]') &&
+      Math.min(width, height) < minTarget - 0.5
+    ) {
+      problems.push(
+        `Small target ${Math.round(width)}x${Math.round(height)}: ${describe(
+          element,
+        )}`,
+      );
+    }
+  }
+
+  const walker = document.createTreeWalker(front, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    const element = walker.currentNode.parentElement;
+    const range = document.createRange();
+    range.selectNodeContents(walker.currentNode);
+    const text = range.getBoundingClientRect();
+    const ellipsised = getComputedStyle(element).textOverflow === 'ellipsis';
+    if (!shown(element) || text.width === 0 || ellipsised) {
+      continue;
+    }
+    const box = (
+      element.closest(controls) ?? document.body
+    ).getBoundingClientRect();
+    if (
+      text.right > Math.min(box.right, innerWidth) + 1 ||
+      text.left < Math.max(box.left, 0) - 1
+    ) {
+      problems.push(`Cut off: ${walker.currentNode.textContent}`);
+    }
+  }
+  return problems;
+}
+
+/** Runs in the page. Scales text as a phone's setting does, up to its cap. */
+function scaleText(scale) {
+  const texts = [...document.querySelectorAll('[dir=auto], input, textarea')];
+  texts.forEach(element => {
+    element.style.fontSize = element.dataset.ownSize ?? element.style.fontSize;
+  });
+  const sizes = texts.map(element =>
+    parseFloat(getComputedStyle(element).fontSize),
+  );
+  texts.forEach((element, index) => {
+    element.dataset.ownSize ??= element.style.fontSize;
+    if (scale !== 1) {
+      element.style.fontSize = `${
+        sizes[index] *
+        Math.min(scale, Number(element.dataset.maxScale ?? scale))
+      }px`;
+    }
+  });
+}
+
+/**
+ * Checks the screen in front with axe, then its layout: as it is, and 320 wide
+ * with text at 200%. Pictures of both go to out/screens.
+ */
+export async function inspect(page, name) {
+  await page.evaluate(() => document.fonts.ready);
+  await page.screenshot({ path: `out/screens/${name}.png` });
+
+  await page.evaluate(`globalThis.axe ?? (() => {${axe.source}})()`);
+  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  const problems = violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
+  problems.push(
+    ...(await page.evaluate(layoutProblems, { minTarget: MIN_TARGET })),
+  );
+
+  const viewport = page.viewportSize();
+  await page.setViewportSize({ width: 320, height: 640 });
+  await page.evaluate(scaleText, 2);
+  await page.screenshot({ path: `out/screens/large-text/${name}.png` });
+  const cramped = await page.evaluate(layoutProblems, {
+    minTarget: MIN_TARGET,
+  });
+  problems.push(...cramped.map(problem => `At 320 and 200%: ${problem}`));
+  await page.evaluate(scaleText, 1);
+  await page.setViewportSize(viewport);
+
+  assert.deepEqual(problems, [], `${name}:\n${problems.join('\n')}`);
+}

@@ -1,0 +1,3 @@
+export * from './useLeaveGuard';
+export * from './useStore';
+export * from './useTask';

@@ -1,0 +1,59 @@
+import React from 'react';
+import { useStoreValue } from '../hooks';
+import { DisclaimerScreen } from '../screens/legal/DisclaimerScreen';
+import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
+import { PlannerScreen } from '../screens/rule-detail/PlannerScreen';
+import { RuleDetailScreen } from '../screens/rule-detail/RuleDetailScreen';
+import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
+import { EraseDataScreen } from '../screens/settings/EraseDataScreen';
+import { StayEditorScreen } from '../screens/stays/StayEditorScreen';
+import { BackupScreen } from '../screens/transfer/BackupScreen';
+import { ExportScreen } from '../screens/transfer/ExportScreen';
+import { ImportScreen } from '../screens/transfer/ImportScreen';
+import { RestoreScreen } from '../screens/transfer/RestoreScreen';
+import { UpgradeScreen } from '../screens/upgrade/UpgradeScreen';
+import { Stack } from './stack';
+import { Tabs } from './Tabs';
+import { vaultScreens } from './vault-screens';
+
+const AS_SHEET = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export function Routes(): React.JSX.Element {
+  const onboarded = useStoreValue(state => state.session.onboarded);
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      {onboarded ? (
+        <>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="StayEditor" component={StayEditorScreen} />
+          <Stack.Screen name="RuleDetail" component={RuleDetailScreen} />
+          <Stack.Screen name="Planner" component={PlannerScreen} />
+          <Stack.Screen name="RuleEditor" component={RuleEditorScreen} />
+          <Stack.Screen name="Export" component={ExportScreen} />
+          <Stack.Screen name="Import" component={ImportScreen} />
+          <Stack.Screen name="Backup" component={BackupScreen} />
+          <Stack.Screen name="Disclaimer" component={DisclaimerScreen} />
+          <Stack.Screen name="EraseData" component={EraseDataScreen} />
+          <Stack.Screen
+            name="Upgrade"
+            component={UpgradeScreen}
+            options={AS_SHEET}
+          />
+          {vaultScreens}
+        </>
+      ) : (
+        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+      )}
+      {/* The key closes this screen when a restore ends onboarding. */}
+      <Stack.Screen
+        name="Restore"
+        component={RestoreScreen}
+        navigationKey={String(onboarded)}
+      />
+    </Stack.Navigator>
+  );
+}

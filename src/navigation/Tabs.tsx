@@ -1,0 +1,30 @@
+import React from 'react';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import { OverviewScreen } from '../screens/dashboard/OverviewScreen';
+import { RulesScreen } from '../screens/rules/RulesScreen';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { TimelineScreen } from '../screens/timeline/TimelineScreen';
+import { VaultScreen } from '../screens/vault/VaultScreen';
+import type { TabRoutes } from '../types/routes';
+import { TabStrip } from './TabStrip';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const renderStrip = (props: BottomTabBarProps): React.JSX.Element => (
+  <TabStrip {...props} />
+);
+
+export function Tabs(): React.JSX.Element {
+  return (
+    <Tab.Navigator tabBar={renderStrip} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Dashboard" component={OverviewScreen} />
+      <Tab.Screen name="Timeline" component={TimelineScreen} />
+      <Tab.Screen name="Rules" component={RulesScreen} />
+      <Tab.Screen name="Vault" component={VaultScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

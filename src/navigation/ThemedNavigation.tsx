@@ -1,0 +1,38 @@
+import React, { useMemo } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useStoreValue } from '../hooks';
+import { AlertsHost } from '../screens/alerts/AlertsHost';
+import { VaultOverlay } from '../screens/vault/VaultOverlay';
+import { hideSplash } from '../services/splash/splash-service';
+import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext } from '../themes';
+import { Routes } from './Routes';
+
+export function ThemedNavigation(): React.JSX.Element {
+  const choice = useStoreValue(state => state.settings.theme);
+  const system = useColorScheme();
+  const dark = (choice === 'system' ? system : choice) !== 'light';
+  const palette = dark ? DARK_PALETTE : LIGHT_PALETTE;
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark,
+      colors: { ...DefaultTheme.colors, background: palette.background },
+    }),
+    [dark, palette],
+  );
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
+      <NavigationContainer
+        theme={theme}
+        documentTitle={{ enabled: false }}
+        onReady={hideSplash}
+      >
+        <Routes />
+        <AlertsHost />
+        <VaultOverlay />
+      </NavigationContainer>
+    </PaletteContext>
+  );
+}

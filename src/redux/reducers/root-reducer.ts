@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { alertsReducer } from './alerts-reducer';
+import { rulesReducer } from './rules-reducer';
+import { sessionReducer } from './session-reducer';
+import { settingsReducer, ukAnswersReducer } from './settings-reducer';
+import { staysReducer } from './stays-reducer';
+import { vaultReducer } from './vault-reducer';
+
+export const rootReducer = combineReducers({
+  session: sessionReducer,
+  stays: staysReducer,
+  rules: rulesReducer,
+  settings: settingsReducer,
+  ukAnswers: ukAnswersReducer,
+  alerts: alertsReducer,
+  vault: vaultReducer,
+});

@@ -1,0 +1,26 @@
+import type { Settings, UkAnswers } from '../../core/settings';
+import {
+  settingsStatements,
+  ukAnswerStatements,
+} from '../../services/database';
+import { settingsChanged, ukAnswersGiven } from '../reducers';
+import type { Thunk } from '../types';
+import { edit } from './edit';
+
+export const saveSettings = (
+  changes: Partial<Settings>,
+  ukAnswers?: UkAnswers,
+): Thunk =>
+  edit(async (dispatch, _getState, { database }) => {
+    await database.write([
+      ...settingsStatements(changes),
+      ...ukAnswerStatements(ukAnswers ?? {}),
+    ]);
+    dispatch(settingsChanged(changes));
+    dispatch(ukAnswersGiven(ukAnswers ?? {}));
+  });
+
+export const answerUkResidence = (
+  taxYear: number,
+  priorResident: boolean,
+): Thunk => saveSettings({}, { [taxYear]: priorResident });

@@ -1,0 +1,3 @@
+import type { Watcher } from '../types';
+
+export const watchUpgrade = (): Watcher => () => () => undefined;

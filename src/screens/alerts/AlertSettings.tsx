@@ -1,0 +1,3 @@
+export function AlertSettings(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertsHost(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function AlertsOffBanner(): null {
+  return null;
+}

@@ -1,0 +1,98 @@
+import React, { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  Column,
+  CountryField,
+  ErrorLine,
+  LinkButton,
+  OptionList,
+  PillButton,
+  Words,
+} from '../../components';
+import { taxYearOf } from '../../core/calendar';
+import { priorResidenceQuestion, priorYearsSpan } from '../../core/wording';
+import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
+import {
+  selectSettings,
+  selectToday,
+  selectUkAnswers,
+} from '../../redux/selectors';
+import { saveSettings } from '../../redux/thunks/settings-thunks';
+import { StepPage, type StepProps } from './StepPage';
+
+const ANSWERS = [
+  { value: false, label: 'No' },
+  { value: true, label: 'Yes, or I am not sure' },
+];
+
+export function AboutYouStep({ onNext, onBack }: StepProps): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const task = useTask();
+  const taxYear = taxYearOf(useStoreValue(selectToday));
+  const [homeCountry, setHomeCountry] = useState(
+    useStoreValue(selectSettings).homeCountry,
+  );
+  const [priorResident, setPriorResident] = useState(
+    useStoreValue(selectUkAnswers)[taxYear],
+  );
+  const [tried, setTried] = useState(false);
+  const question = priorResidenceQuestion(taxYear);
+
+  const save = (): void => {
+    setTried(true);
+    if (homeCountry !== null && priorResident !== undefined) {
+      task.run(() =>
+        dispatch(
+          saveSettings({ homeCountry }, { [taxYear]: priorResident }),
+        ).then(onNext),
+      );
+    }
+  };
+
+  return (
+    <StepPage
+      step={3}
+      title="Two questions"
+      intro="They decide which limits apply to you. You can change both in Settings."
+      error={task.error}
+      onBack={onBack}
+      actions={<PillButton label="Continue" busy={task.busy} onPress={save} />}
+    >
+      <CountryField
+        label="Home country"
+        value={homeCountry}
+        error={
+          tried && homeCountry === null ? 'Choose your home country.' : null
+        }
+        onChange={setHomeCountry}
+      />
+      <Column>
+        <Words variant="row" strong>
+          {question}
+        </Words>
+        <Words tone="dim">
+          Those tax years run from {priorYearsSpan(taxYear)}. After one as a
+          resident, the UK's overseas threshold is 16 days and not 46.
+        </Words>
+        <OptionList
+          boxed
+          label={question}
+          options={ANSWERS}
+          value={priorResident}
+          onChange={setPriorResident}
+        />
+        <ErrorLine
+          message={
+            tried && priorResident === undefined ? 'Choose an answer.' : null
+          }
+        />
+      </Column>
+      <LinkButton
+        icon="restore"
+        label="New phone? Restore a backup"
+        onPress={() => navigation.navigate('Restore')}
+      />
+    </StepPage>
+  );
+}

@@ -1,0 +1,53 @@
+import React from 'react';
+import { Column, PillButton } from '../../components';
+import { useStoreDispatch, useTask } from '../../hooks';
+import { askForAlertPermission } from '../../redux/thunks/alert-thunks';
+import { finishOnboarding } from '../../redux/thunks/session-thunks';
+import { Benefit } from './Benefit';
+import { StepPage, type StepProps } from './StepPage';
+
+export function AlertsStep({
+  onBack,
+}: Pick<StepProps, 'onBack'>): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const task = useTask();
+  const finish = (): Promise<void> => dispatch(finishOnboarding());
+  return (
+    <StepPage
+      step={4}
+      title="Get warned in time"
+      intro="Alerts are made on this device, and arrive even when you have not opened the app."
+      error={task.error}
+      onBack={onBack}
+      actions={
+        <>
+          <PillButton
+            label="Allow notifications"
+            busy={task.busy}
+            onPress={() =>
+              task.run(() => dispatch(askForAlertPermission()).then(finish))
+            }
+          />
+          <PillButton
+            kind="secondary"
+            label="Skip for now"
+            onPress={() => task.run(finish)}
+          />
+        </>
+      }
+    >
+      <Column gap="medium">
+        <Benefit
+          icon="bell"
+          title="Near a day limit"
+          text="One warning when ten days are left, with the last safe day, and one at the limit."
+        />
+        <Benefit
+          icon="card"
+          title="Before a document expires"
+          text="Including six months before your passport does, when some countries stop accepting it."
+        />
+      </Column>
+    </StepPage>
+  );
+}

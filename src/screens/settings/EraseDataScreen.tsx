@@ -1,0 +1,56 @@
+import React, { useState } from 'react';
+import {
+  ErrorLine,
+  Notice,
+  Page,
+  PillButton,
+  TextField,
+  Words,
+} from '../../components';
+import { useStoreDispatch, useTask } from '../../hooks';
+import { eraseEverything } from '../../redux/thunks/session-thunks';
+import type { RouteProps } from '../../types/routes';
+
+const CONFIRMATION = 'DELETE';
+
+export function EraseDataScreen({
+  navigation,
+}: RouteProps<'EraseData'>): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const task = useTask();
+  const [typed, setTyped] = useState('');
+  return (
+    <Page
+      title="Delete all data"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <ErrorLine message={task.error} />
+          <PillButton
+            kind="danger"
+            label="Delete everything"
+            disabled={typed.trim().toUpperCase() !== CONFIRMATION}
+            busy={task.busy}
+            onPress={() => task.run(() => dispatch(eraseEverything()))}
+          />
+        </>
+      }
+    >
+      <Notice
+        tone="danger"
+        title="This cannot be undone"
+        text="Every stay, rule, setting, document and attachment is removed from this device, and all alerts are cancelled. There is no copy anywhere else, apart from backups that you made."
+      />
+      <Words tone="dim">
+        If you bought the upgrade, it stays with your store account.
+      </Words>
+      <TextField
+        label={`Type ${CONFIRMATION} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        value={typed}
+        onChange={setTyped}
+      />
+    </Page>
+  );
+}

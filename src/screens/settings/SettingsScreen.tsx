@@ -1,0 +1,106 @@
+import React, { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  Column,
+  CountrySheet,
+  ErrorLine,
+  MenuRow,
+  OptionMenuRow,
+  Page,
+  Section,
+  Words,
+  type Option,
+} from '../../components';
+import { WEEKDAY_NAMES } from '../../core/calendar';
+import { countryName } from '../../core/countries';
+import type { Preferences } from '../../core/settings';
+import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
+import { selectSettings } from '../../redux/selectors';
+import { saveSettings } from '../../redux/thunks/settings-thunks';
+import { AlertSettings } from '../alerts/AlertSettings';
+import { TransferSettings } from '../transfer/TransferSettings';
+import { UpgradeSettings } from '../upgrade/UpgradeSettings';
+
+const WEEKDAYS = WEEKDAY_NAMES.map((label, value) => ({ label, value }));
+
+const THEMES: Option<Preferences['theme']>[] = [
+  { value: 'dark', label: 'Dark' },
+  { value: 'light', label: 'Light' },
+  { value: 'system', label: 'Match the device' },
+];
+
+export function SettingsScreen(): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const task = useTask();
+  const { homeCountry, weekStart, theme } = useStoreValue(selectSettings);
+  const [choosingHome, setChoosingHome] = useState(false);
+  const save = (changes: Partial<Preferences>): Promise<void> =>
+    task.run(() => dispatch(saveSettings(changes)));
+
+  return (
+    <Page
+      inTabs
+      title="Settings"
+      footer={task.error && <ErrorLine message={task.error} />}
+    >
+      <Section title="About you">
+        <Column gap="none">
+          <MenuRow
+            icon="home"
+            label="Home country"
+            value={homeCountry ? countryName(homeCountry) : 'Not set'}
+            onPress={() => setChoosingHome(true)}
+          />
+        </Column>
+      </Section>
+      <Section title="Display">
+        <Column gap="none">
+          <OptionMenuRow
+            icon="calendar"
+            label="First day of the week"
+            options={WEEKDAYS}
+            value={weekStart}
+            onChange={value => save({ weekStart: value })}
+          />
+          <OptionMenuRow
+            icon="theme"
+            label="Theme"
+            options={THEMES}
+            value={theme}
+            onChange={value => save({ theme: value })}
+          />
+        </Column>
+      </Section>
+      <AlertSettings />
+      <TransferSettings />
+      <UpgradeSettings />
+      <Section title="This app">
+        <Column gap="none">
+          <MenuRow
+            icon="info"
+            label="Disclaimer"
+            onPress={() => navigation.navigate('Disclaimer')}
+          />
+          <MenuRow
+            icon="trash"
+            tone="danger"
+            label="Delete all data"
+            onPress={() => navigation.navigate('EraseData')}
+          />
+        </Column>
+        <Words variant="caption" tone="dim">
+          No account, no tracking and no ads. Your data stays on this device.
+        </Words>
+      </Section>
+      {choosingHome && (
+        <CountrySheet
+          title="Home country"
+          selected={homeCountry ? [homeCountry] : []}
+          onPick={value => save({ homeCountry: value })}
+          onClose={() => setChoosingHome(false)}
+        />
+      )}
+    </Page>
+  );
+}

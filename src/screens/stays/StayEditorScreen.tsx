@@ -1,0 +1,6 @@
+import React from 'react';
+import { Page } from '../../components';
+
+export function StayEditorScreen(): React.JSX.Element {
+  return <Page title="Stay">{null}</Page>;
+}

@@ -1,0 +1,6 @@
+import React from 'react';
+import { Page } from '../../components';
+
+export function RestoreScreen(): React.JSX.Element {
+  return <Page title="Restore">{null}</Page>;
+}

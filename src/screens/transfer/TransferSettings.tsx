@@ -1,0 +1,3 @@
+export function TransferSettings(): null {
+  return null;
+}

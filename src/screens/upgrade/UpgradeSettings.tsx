@@ -1,0 +1,3 @@
+export function UpgradeSettings(): null {
+  return null;
+}

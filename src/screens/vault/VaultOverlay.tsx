@@ -1,0 +1,3 @@
+export function VaultOverlay(): null {
+  return null;
+}

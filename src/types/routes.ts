@@ -1,0 +1,39 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StayDraft } from '../core/stays';
+import type { VaultRoutes } from './vault-routes';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  Timeline: undefined;
+  Rules: undefined;
+  Vault: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = VaultRoutes & {
+  Onboarding: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  StayEditor: { stayId?: string; prefill?: Partial<StayDraft> } | undefined;
+  RuleDetail: { ruleId: string };
+  Planner: undefined;
+  RuleEditor: { ruleId?: string } | undefined;
+  Upgrade: undefined;
+  Export: undefined;
+  Import: undefined;
+  Backup: undefined;
+  Restore: undefined;
+  Disclaimer: undefined;
+  EraseData: undefined;
+};
+
+export type RouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,3 @@
+export type VaultRoutes = {
+  DocumentEditor: { documentId?: string } | undefined;
+};
