@@ -1,0 +1,8 @@
+import { isOwnRule, type Rule } from '../rules';
+
+export const FREE_RULES = 2;
+
+/** Rules beyond the limit, after a lost upgrade, still count and can be edited. */
+export function canAddRule(rules: readonly Rule[], isPro: boolean): boolean {
+  return isPro || rules.filter(isOwnRule).length < FREE_RULES;
+}

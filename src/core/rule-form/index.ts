@@ -1,0 +1,4 @@
+export * from './fields';
+export * from './free-limit';
+export * from './rule-form';
+export * from './stored-rule';
