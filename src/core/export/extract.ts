@@ -1,6 +1,7 @@
 import { formatRange, type Day, type DayRange } from '../calendar';
 import type { CountryCode } from '../countries';
 import { Refusal } from '../errors';
+import { staysTouching, type History } from '../history';
 import { lastDayOf, type StayDraft } from '../stays';
 
 export interface DayTally {
@@ -32,37 +33,19 @@ function tally(from: Day, to: Day, today: Day): DayTally {
   };
 }
 
-export function staysTouching(
-  stays: readonly StayDraft[],
-  range: DayRange,
-  today: Day,
-): StayDraft[] {
-  return stays.filter(
-    stay => stay.arrival <= range.to && lastDayOf(stay, today) >= range.from,
-  );
-}
-
-export function extractOf(
-  stays: readonly StayDraft[],
-  range: DayRange,
-  today: Day,
-): Extract {
+export function extractOf(history: History, range: DayRange): Extract {
+  const { today } = history;
   if (range.from > range.to) {
     throw new Refusal('The last date is before the first. Change one of them.');
   }
-  const rows = staysTouching(stays, range, today)
-    .sort(
-      (a, b) =>
-        a.arrival - b.arrival || lastDayOf(a, today) - lastDayOf(b, today),
-    )
-    .map(stay => ({
-      stay,
-      ...tally(
-        Math.max(stay.arrival, range.from),
-        Math.min(lastDayOf(stay, today), range.to),
-        today,
-      ),
-    }));
+  const rows = staysTouching(history, range).map(stay => ({
+    stay,
+    ...tally(
+      Math.max(stay.arrival, range.from),
+      Math.min(lastDayOf(stay, today), range.to),
+      today,
+    ),
+  }));
   if (rows.length === 0) {
     throw new Refusal(
       `No stay falls in ${formatRange(range)}. Choose other dates.`,

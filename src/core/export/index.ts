@@ -2,3 +2,4 @@ export * from './csv';
 export * from './extract';
 export * from './formula-guard';
 export * from './ranges';
+export * from './report';

@@ -13,7 +13,7 @@ export interface NamedRange extends DayRange {
   readonly name: string;
 }
 
-/** This and last calendar year, this and last UK tax year, and the whole log. */
+/** The whole log, then this and last calendar year and UK tax year. */
 export function usualRanges(
   stays: readonly StayDraft[],
   today: Day,
@@ -21,14 +21,6 @@ export function usualRanges(
   const year = yearOf(today);
   const taxYear = taxYearOf(today);
   return [
-    ...[year, year - 1].map(each => ({
-      name: String(each),
-      ...calendarYear(each),
-    })),
-    ...[taxYear, taxYear - 1].map(each => ({
-      name: `UK tax year ${formatTaxYear(each)}`,
-      ...ukTaxYear(each),
-    })),
     {
       name: 'All stays',
       from: stays.reduce((day, stay) => Math.min(day, stay.arrival), today),
@@ -37,5 +29,13 @@ export function usualRanges(
         today,
       ),
     },
+    ...[year, year - 1].map(each => ({
+      name: String(each),
+      ...calendarYear(each),
+    })),
+    ...[taxYear, taxYear - 1].map(each => ({
+      name: `UK tax year ${formatTaxYear(each)}`,
+      ...ukTaxYear(each),
+    })),
   ];
 }

@@ -1,3 +1,8 @@
-export function ExportButton(): null {
-  return null;
+import React from 'react';
+import { GlyphButton } from '../../components';
+import { useOpenExport } from './useOpenExport';
+
+export function ExportButton(): React.JSX.Element {
+  const openExport = useOpenExport();
+  return <GlyphButton icon="share" label="Export" onPress={openExport} />;
 }

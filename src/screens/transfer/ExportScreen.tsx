@@ -1,6 +1,134 @@
-import React from 'react';
-import { Page } from '../../components';
+import React, { useMemo } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+import {
+  Chip,
+  DateField,
+  ErrorLine,
+  OptionList,
+  Page,
+  PillButton,
+  Row,
+  Section,
+  type Option,
+} from '../../components';
+import { isoOf, requiredTypedDate, type DayRange } from '../../core/calendar';
+import { usualRanges } from '../../core/export';
+import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
+import { selectStays, selectToday } from '../../redux/selectors';
+import {
+  exportHistory,
+  type ExportFormat,
+} from '../../redux/thunks/export-thunks';
+import type { RouteProps } from '../../types/routes';
 
-export function ExportScreen(): React.JSX.Element {
-  return <Page title="Export">{null}</Page>;
+const FORMATS: Option<ExportFormat>[] = [
+  {
+    value: 'csv',
+    label: 'CSV',
+    hint: 'For a spreadsheet: one row for each stay',
+  },
+  {
+    value: 'pdf',
+    label: 'PDF',
+    hint: 'To print or send: days per country, then the stays',
+  },
+];
+
+const ENDS = [
+  { name: 'from', label: 'First date' },
+  { name: 'to', label: 'Last date' },
+] as const;
+
+const formSchema = z.object({
+  from: requiredTypedDate,
+  to: requiredTypedDate,
+  format: z.enum(['csv', 'pdf']),
+});
+
+function typed({ from, to }: DayRange): { from: string; to: string } {
+  return { from: isoOf(from), to: isoOf(to) };
+}
+
+export function ExportScreen({
+  navigation,
+}: RouteProps<'Export'>): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const task = useTask();
+  const today = useStoreValue(selectToday);
+  const stays = useStoreValue(selectStays);
+  const ranges = useMemo(() => usualRanges(stays, today), [stays, today]);
+  const { control, handleSubmit, reset, watch } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { ...typed(ranges[0]), format: FORMATS[0].value },
+  });
+  const values = watch();
+
+  const submit = handleSubmit(({ format, ...range }) =>
+    task.run(() => dispatch(exportHistory(range, format))),
+  );
+
+  return (
+    <Page
+      title="Export"
+      onBack={navigation.goBack}
+      footer={
+        <>
+          <ErrorLine message={task.error} />
+          <PillButton
+            label={`Share ${values.format.toUpperCase()}`}
+            busy={task.busy}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <Section title="Dates">
+        <Row wrap role="radiogroup" aria-label="Dates">
+          {ranges.map(range => (
+            <Chip
+              key={range.name}
+              label={range.name}
+              selected={
+                isoOf(range.from) === values.from &&
+                isoOf(range.to) === values.to
+              }
+              onPress={() => reset({ ...values, ...typed(range) })}
+            />
+          ))}
+        </Row>
+      </Section>
+      {ENDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          name={name}
+          control={control}
+          render={({ field, fieldState }) => (
+            <DateField
+              {...field}
+              label={label}
+              around={today}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+      <Section title="Format">
+        <Controller
+          name="format"
+          control={control}
+          render={({ field }) => (
+            <OptionList
+              boxed
+              label="Format"
+              options={FORMATS}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Section>
+    </Page>
+  );
 }

@@ -1,0 +1,120 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+import {
+  FIRST_DAY,
+  LAST_DAY,
+  calendarYear,
+  parseIso,
+} from '../../../src/core/calendar';
+import {
+  csvOf,
+  extractOf,
+  reportOf,
+  talliesByCountry,
+} from '../../../src/core/export';
+import { indexHistory } from '../../../src/core/history';
+import { lastDayOf } from '../../../src/core/stays';
+import { histories } from './histories';
+import { TODAY, planOf } from './reading';
+
+const EVER = { from: FIRST_DAY, to: LAST_DAY };
+const extract = (stays, range = EVER) =>
+  extractOf(indexHistory(stays, TODAY), range);
+const stay = (
+  countryCode,
+  arrival,
+  departure,
+  note = '',
+  exemption = null,
+) => ({
+  countryCode,
+  arrival: parseIso(arrival),
+  departure: departure && parseIso(departure),
+  exemption,
+  note,
+});
+
+test('the CSV keeps whole stays, and counts only the days in the range', () => {
+  const stays = [
+    stay('FR', '2026-01-01', '2026-01-09'),
+    stay('CI', '2026-12-20', '2027-01-02', '=1+1'),
+    stay('ES', '2027-01-02', '2027-01-10', 'Café, "Sol"', 'permit'),
+    stay('US', '2027-02-01', null),
+  ];
+  expect(csvOf(extract(stays, calendarYear(2027))).split('\r\n')).toEqual([
+    '\ufeffCountry code,Country,Arrival,Departure,Days in range,Planned,Exemption,"Note"',
+    `CI,Côte d'Ivoire,2026-12-20,2027-01-02,2,no,,"'=1+1"`,
+    'ES,Spain,2027-01-02,2027-01-10,9,partly,permit,"Café, ""Sol"""',
+    'US,United States,2027-02-01,,1,yes,,',
+    '',
+  ]);
+});
+
+test('a reversed or empty range is refused', () => {
+  const stays = [stay('FR', '2026-01-01', '2026-01-09')];
+  expect(() => extract(stays, { from: TODAY, to: TODAY - 1 })).toThrow(
+    'before the first',
+  );
+  expect(() => extract(stays, calendarYear(2025))).toThrow(
+    'No stay falls in 1 Jan to 31 Dec 2025',
+  );
+});
+
+test('the report shows notes as text, and carries the disclaimer', () => {
+  const html = reportOf(
+    extract([stay('FR', '2026-01-01', null, '<script>a("&")</script>')]),
+  );
+  expect(html).not.toContain('<script');
+  expect(html).toContain('&#60;script&#62;a(&#34;&#38;&#34;)');
+  expect(html).toContain('not legal, tax or immigration advice');
+});
+
+test('export then import returns the same history, and adds nothing to its own log', () => {
+  const contents = stays =>
+    stays
+      .map(({ countryCode, arrival, departure, exemption, note }) =>
+        JSON.stringify([countryCode, arrival, departure, exemption, note]),
+      )
+      .sort();
+  fc.assert(
+    fc.property(histories, stays => {
+      const csv = csvOf(extract(stays));
+      const { toAdd, problems } = planOf(csv);
+      expect(problems).toEqual([]);
+      expect(contents(toAdd)).toEqual(contents(stays));
+      expect(planOf(csv, {}, stays)).toMatchObject({ toAdd: [], problems: [] });
+      expect(
+        Papa.parse(csv)
+          .data.flat()
+          .filter(cell => /^\s*[=+\-@]/.test(cell)),
+      ).toEqual([]);
+    }),
+    { seed: 7, numRuns: 400 },
+  );
+});
+
+test('days per country agree with a day-by-day count', () => {
+  fc.assert(
+    fc.property(histories, fc.nat(400), fc.nat(400), (stays, back, length) => {
+      const range = { from: TODAY - back, to: TODAY - back + length };
+      const expected = {};
+      for (let day = range.from; day <= range.to; day++) {
+        const there = stays.filter(
+          each => each.arrival <= day && day <= lastDayOf(each, TODAY),
+        );
+        for (const code of new Set(there.map(each => each.countryCode))) {
+          expected[code] ??= [0, 0];
+          expected[code][day <= TODAY ? 0 : 1] += 1;
+        }
+      }
+      fc.pre(Object.keys(expected).length > 0);
+      const tallies = talliesByCountry(extract(stays, range));
+      expect(
+        Object.fromEntries(
+          tallies.map(each => [each.countryCode, [each.spent, each.planned]]),
+        ),
+      ).toEqual(expected);
+    }),
+    { seed: 7 },
+  );
+});

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { seededHistory } from '../../../scripts/bench/seeded-history';
+import { COUNTRY_CODES } from '../../../src/core/countries';
+import { TODAY } from './reading';
+
+const note = fc.oneof(
+  fc.constant(''),
+  fc.fullUnicodeString().map(text => text.replace(/[\r\0]/g, '')),
+  fc.stringOf(
+    fc.constantFrom(...`=+-@'",;| \t\né<&`, 'FR', '2026-01-01', '\ufffd'),
+  ),
+);
+
+/** Valid logs with awkward notes; some end in an open stay. */
+export const histories = fc
+  .record({
+    seed: fc.integer({ min: 1, max: 1e6 }),
+    count: fc.integer({ min: 1, max: 30 }),
+    plannedDays: fc.constantFrom(0, 100),
+    countries: fc.shuffledSubarray([...COUNTRY_CODES], {
+      minLength: 6,
+      maxLength: 6,
+    }),
+    notes: fc.array(note, { minLength: 30, maxLength: 30 }),
+    endsOpen: fc.boolean(),
+  })
+  .map(({ notes, endsOpen, countries, ...shape }) =>
+    seededHistory({
+      ...shape,
+      today: TODAY,
+      years: 1,
+      countries: [...new Set([...countries, 'GB', 'US'])],
+    }).map((stay, index) => ({
+      ...stay,
+      note: notes[index],
+      ...(endsOpen &&
+        index === shape.count - 1 && { departure: null, exemption: null }),
+    })),
+  );

@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStoreValue } from '../../hooks';
+
+/** Opens Export, or the Upgrade Sheet for a free user. */
+export function useOpenExport(): () => void {
+  const navigation = useNavigation();
+  const isPro = useStoreValue(state => state.settings.isPro);
+  return () => navigation.navigate(isPro ? 'Export' : 'Upgrade');
+}

@@ -1,0 +1,21 @@
+import type { Backup } from '../../core/backup';
+import {
+  logStatements,
+  saveRuleStatement,
+  settingsStatements,
+  ukAnswerStatements,
+  type Statement,
+} from '../database';
+
+/** Leaves the vault, the upgrade and the accepted disclaimer as they are. */
+export function restoreStatements(backup: Backup): Statement[] {
+  return [
+    { sql: 'DELETE FROM stays' },
+    { sql: 'DELETE FROM rules' },
+    { sql: 'DELETE FROM uk_answers' },
+    ...logStatements({ saved: backup.stays, removedIds: [] }),
+    ...backup.rules.map(saveRuleStatement),
+    ...settingsStatements(backup.preferences),
+    ...ukAnswerStatements(backup.ukAnswers),
+  ];
+}
