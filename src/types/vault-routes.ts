@@ -1,3 +1,5 @@
+/** Only ids: navigation state outlives a lock. */
 export type VaultRoutes = {
   DocumentEditor: { documentId?: string } | undefined;
+  AttachmentViewer: { attachmentId: string };
 };

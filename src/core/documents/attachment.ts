@@ -1,6 +1,7 @@
 import { Refusal } from '../errors';
 
-export const MAX_ATTACHMENT_BYTES = 25 * 1024 * 1024;
+export const MAX_ATTACHMENT_MEGABYTES = 25;
+export const MAX_ATTACHMENT_BYTES = MAX_ATTACHMENT_MEGABYTES * 1024 * 1024;
 export const MAX_ATTACHMENTS = 20;
 
 export type AttachmentKind = 'image' | 'pdf';

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { FIRST_DAY, LAST_DAY, type Day } from '../calendar';
+import {
+  FIRST_DAY,
+  LAST_DAY,
+  optionalTypedDate,
+  typedDateOf,
+  type Day,
+} from '../calendar';
 import { isCountryCode } from '../countries';
 
 export const DOCUMENT_TYPES = [
@@ -25,9 +31,9 @@ export const DOCUMENT_TYPE_NAMES: Record<
   other: { one: 'Other', many: 'Other documents' },
 };
 
-export const MAX_TITLE_LENGTH = 80;
-export const MAX_NUMBER_LENGTH = 60;
-export const MAX_DOCUMENT_NOTES_LENGTH = 2000;
+const MAX_TITLE_LENGTH = 80;
+const MAX_NUMBER_LENGTH = 60;
+const MAX_DOCUMENT_NOTES_LENGTH = 2000;
 
 function text(name: string, limit: number): z.ZodString {
   return z
@@ -36,34 +42,43 @@ function text(name: string, limit: number): z.ZodString {
     .max(limit, `Keep the ${name} to ${limit} characters.`);
 }
 
-const optionalDay = z.number().int().min(FIRST_DAY).max(LAST_DAY).nullable();
+/** One set of rules, for dates as days and for dates as typed. */
+function schemaWith<Input>(optionalDate: z.ZodType<Day | null, Input>) {
+  return z
+    .object({
+      type: z.enum(DOCUMENT_TYPES),
+      title: text('title', MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
+      issuingCountry: z
+        .string()
+        .refine(isCountryCode, 'Choose a country from the list.')
+        .nullable(),
+      number: text('number', MAX_NUMBER_LENGTH),
+      issueDate: optionalDate,
+      expiryDate: optionalDate,
+      isPassport: z.boolean(),
+      notes: text('notes', MAX_DOCUMENT_NOTES_LENGTH),
+    })
+    .refine(
+      // A date that failed its own check arrives here as the text typed.
+      ({ issueDate, expiryDate }) =>
+        typeof issueDate !== 'number' ||
+        typeof expiryDate !== 'number' ||
+        issueDate <= expiryDate,
+      {
+        path: ['expiryDate'],
+        message: 'The expiry date is before the issue date.',
+      },
+    );
+}
 
-/** The rules for the form and for every write. */
-export const documentSchema = z
-  .object({
-    type: z.enum(DOCUMENT_TYPES),
-    title: text('title', MAX_TITLE_LENGTH).min(1, 'Enter a title.'),
-    issuingCountry: z
-      .string()
-      .refine(isCountryCode, 'Choose a country from the list.')
-      .nullable(),
-    number: text('number', MAX_NUMBER_LENGTH),
-    issueDate: optionalDay,
-    expiryDate: optionalDay,
-    isPassport: z.boolean(),
-    notes: text('notes', MAX_DOCUMENT_NOTES_LENGTH),
-  })
-  .refine(
-    ({ issueDate, expiryDate }) =>
-      issueDate === null || expiryDate === null || issueDate <= expiryDate,
-    {
-      path: ['expiryDate'],
-      message: 'The expiry date is before the issue date.',
-    },
-  );
+export const documentSchema = schemaWith(
+  z.number().int().min(FIRST_DAY).max(LAST_DAY).nullable(),
+);
+export const documentFormSchema = schemaWith(optionalTypedDate);
 
 /** What the traveller enters. */
 export type DocumentDraft = z.infer<typeof documentSchema>;
+export type DocumentForm = z.input<typeof documentFormSchema>;
 
 export interface TravelDocument extends DocumentDraft {
   readonly id: string;
@@ -94,4 +109,20 @@ export function countsAsPassport(
   document: Pick<DocumentExpiry, 'type' | 'isPassport'>,
 ): boolean {
   return document.type === 'passport' || document.isPassport;
+}
+
+export function documentFormOf(draft: DocumentDraft): DocumentForm {
+  const { type, title, issuingCountry, number, isPassport, notes } = draft;
+  const issueDate = typedDateOf(draft.issueDate);
+  const expiryDate = typedDateOf(draft.expiryDate);
+  return {
+    type,
+    title,
+    issuingCountry,
+    number,
+    issueDate,
+    expiryDate,
+    isPassport,
+    notes,
+  };
 }

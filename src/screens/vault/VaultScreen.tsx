@@ -1,10 +1,11 @@
 import React from 'react';
-import { Page } from '../../components';
+import { DocumentList } from './DocumentList';
+import { VaultGate } from './VaultGate';
 
 export function VaultScreen(): React.JSX.Element {
   return (
-    <Page inTabs title="Vault">
-      {null}
-    </Page>
+    <VaultGate>
+      <DocumentList />
+    </VaultGate>
   );
 }

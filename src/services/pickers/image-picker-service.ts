@@ -33,7 +33,7 @@ const FAILURES: Record<ErrorCode, string> = {
 
 /** The library names its copies by a random id, which tells nobody anything. */
 function readableName(name = ''): string {
-  return name === '' || /[0-9a-f-]{36}/i.test(name) ? 'Photo' : name;
+  return /[0-9a-f-]{36}/i.test(name) ? '' : name;
 }
 
 /** Resolves with what `read` gives, or with null when the traveller cancels. */

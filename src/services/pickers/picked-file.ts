@@ -15,6 +15,7 @@ export interface PhotoRequest {
 
 /** A private copy that `files` can read until the callback settles. */
 export interface PickedFile {
+  /** Empty for a photo that has no name of its own. */
   readonly name: string;
   readonly size: number;
   readonly path: string;

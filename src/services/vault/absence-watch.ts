@@ -1,4 +1,6 @@
 import { AppState } from 'react-native';
+import { clock } from '../clock/clock-service';
+import { lifecycle } from '../lifecycle/lifecycle-service';
 
 // React Native provides this global but does not declare its type.
 declare const performance: { now(): number };
@@ -7,7 +9,7 @@ const RELOCK_AFTER_MS = 60_000;
 
 /** The wall clock can be set back, and the steady one stops during sleep. */
 function readClocks(): number[] {
-  return [Date.now(), performance.now()];
+  return [clock.now(), performance.now()];
 }
 
 /**
@@ -15,19 +17,20 @@ function readClocks(): number[] {
  * not run there, so times are compared instead. Returns how to stop watching.
  */
 export function watchForLongAbsence(onReturn: () => void): () => void {
+  // Android's passcode screen can answer before the app is back in front.
   let leftAt = AppState.currentState === 'background' ? readClocks() : null;
-  // iOS is "inactive" under its own prompts, which is not an absence.
-  const subscription = AppState.addEventListener('change', state => {
-    if (state === 'background') {
+  const stops = [
+    lifecycle.onBackground(() => {
       leftAt ??= readClocks();
-    } else if (state === 'active' && leftAt) {
-      const before = leftAt;
+    }),
+    lifecycle.onForeground(() => {
+      const now = readClocks();
+      const gaps = leftAt?.map((then, at) => now[at] - then) ?? [];
       leftAt = null;
-      const gaps = readClocks().map((now, clock) => now - before[clock]);
       if (gaps.some(gap => gap < 0 || gap >= RELOCK_AFTER_MS)) {
         onReturn();
       }
-    }
-  });
-  return () => subscription.remove();
+    }),
+  ];
+  return () => stops.forEach(stop => stop());
 }

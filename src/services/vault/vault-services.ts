@@ -1,7 +1,10 @@
 import type { Database } from '../database';
+import { createVaultService, type VaultService } from './vault-service';
 
-export type VaultServices = object;
+export interface VaultServices {
+  readonly vault: VaultService;
+}
 
-export function createVaultServices(_database: Database): VaultServices {
-  return {};
+export function createVaultServices(database: Database): VaultServices {
+  return { vault: createVaultService(database) };
 }

@@ -1,0 +1,97 @@
+import React, { useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACE } from '../../themes';
+import { GlyphButton, PillButton } from '../ui-buttons';
+import { TextField } from '../ui-fields';
+import { Row } from '../ui-layout';
+import { Words } from '../ui-texts';
+import type { PdfHandle } from './pdf-surface-props';
+import { PdfSurface } from './PdfSurface';
+
+interface PdfReaderProps {
+  uri: string;
+  onPageCount: (pageCount: number) => void;
+  onCorrupt: () => void;
+}
+
+export function PdfReader({
+  uri,
+  onPageCount,
+  onCorrupt,
+}: PdfReaderProps): React.JSX.Element {
+  const surface = useRef<PdfHandle>(null);
+  const [shown, setShown] = useState<{ page: number; count: number } | null>(
+    null,
+  );
+  const [password, setPassword] = useState('');
+  const [asking, setAsking] = useState<'first' | 'again' | null>(null);
+
+  if (asking) {
+    const submit = (): void => setAsking(null);
+    return (
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.form}
+      >
+        <Words>
+          This PDF has a password of its own. The app does not keep it.
+        </Words>
+        <TextField
+          label="PDF password"
+          secureTextEntry
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          value={password}
+          error={asking === 'again' ? 'That password is not right.' : undefined}
+          onChange={setPassword}
+          onSubmitEditing={submit}
+        />
+        <PillButton label="Open" onPress={submit} />
+      </ScrollView>
+    );
+  }
+
+  return (
+    <>
+      <PdfSurface
+        ref={surface}
+        uri={uri}
+        password={password}
+        onPage={(page, count) => {
+          if (!shown) {
+            onPageCount(count);
+          }
+          setShown({ page, count });
+        }}
+        onFailure={cause =>
+          cause === 'password'
+            ? setAsking(password ? 'again' : 'first')
+            : onCorrupt()
+        }
+      />
+      <Row style={styles.pager}>
+        <GlyphButton
+          icon="previous"
+          label="Previous page"
+          disabled={!shown || shown.page <= 1}
+          onPress={() => shown && surface.current?.setPage(shown.page - 1)}
+        />
+        <Words grow centred aria-live="polite">
+          {shown ? `Page ${shown.page} of ${shown.count}` : 'Opening'}
+        </Words>
+        <GlyphButton
+          icon="next"
+          label="Next page"
+          disabled={!shown || shown.page >= shown.count}
+          onPress={() => shown && surface.current?.setPage(shown.page + 1)}
+        />
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { gap: SPACE.field, padding: SPACE.gutter },
+  pager: { padding: SPACE.small },
+});

@@ -1,0 +1,4 @@
+export * from './AttachmentList';
+export * from './PdfReader';
+export * from './WorkProgress';
+export * from './ZoomablePhoto';

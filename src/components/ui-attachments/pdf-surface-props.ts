@@ -1,0 +1,14 @@
+import type React from 'react';
+
+export interface PdfHandle {
+  /** Pages count from 1. */
+  setPage(page: number): void;
+}
+
+export interface PdfSurfaceProps {
+  ref: React.Ref<PdfHandle>;
+  uri: string;
+  password: string;
+  onPage: (page: number, pageCount: number) => void;
+  onFailure: (cause: 'password' | 'corrupt') => void;
+}

@@ -1,0 +1,78 @@
+import React, { useCallback, useState } from 'react';
+import { EmptyState, ErrorLine, Page, PillButton } from '../../components';
+import {
+  PdfReader,
+  WorkProgress,
+  ZoomablePhoto,
+} from '../../components/ui-attachments';
+import { useStoreDispatch } from '../../hooks';
+import { useVaultRead } from '../../hooks/useVaultRead';
+import { useViewingCopy } from '../../hooks/useViewingCopy';
+import { notePageCount } from '../../redux/thunks/vault-thunks';
+import { CorruptAttachment } from './CorruptAttachment';
+
+interface AttachmentViewerProps {
+  id: string;
+  onClose: () => void;
+}
+
+export function AttachmentViewer({
+  id,
+  onClose,
+}: AttachmentViewerProps): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const { value: attachment, error } = useVaultRead(
+    useCallback(vault => vault.attachments.describe(id), [id]),
+  );
+  const [copy, retry] = useViewingCopy(id);
+  const [wasRefused, setRefused] = useState(false);
+  const bar = { title: attachment?.fileName ?? 'Attachment', onBack: onClose };
+  const onCorrupt = (): void => setRefused(true);
+
+  if (wasRefused || copy.stage === 'corrupt') {
+    return (
+      <Page {...bar}>
+        <CorruptAttachment id={id} onRemoved={onClose} />
+      </Page>
+    );
+  }
+  if (copy.stage === 'failed') {
+    return (
+      <Page {...bar}>
+        <EmptyState picture="warning" title="Not opened" text={copy.message}>
+          <PillButton label="Retry" onPress={retry} />
+        </EmptyState>
+      </Page>
+    );
+  }
+  if (copy.stage === 'decrypting' || !attachment) {
+    return (
+      <Page {...bar}>
+        <WorkProgress
+          label="Decrypting"
+          done={copy.stage === 'ready' ? 1 : copy.done}
+        />
+        <ErrorLine message={error} />
+      </Page>
+    );
+  }
+  return (
+    <Page fixed {...bar}>
+      {attachment.kind === 'pdf' ? (
+        <PdfReader
+          uri={copy.uri}
+          onCorrupt={onCorrupt}
+          onPageCount={count =>
+            count === attachment.pageCount || dispatch(notePageCount(id, count))
+          }
+        />
+      ) : (
+        <ZoomablePhoto
+          uri={copy.uri}
+          label={attachment.fileName}
+          onCorrupt={onCorrupt}
+        />
+      )}
+    </Page>
+  );
+}

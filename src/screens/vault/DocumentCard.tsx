@@ -1,0 +1,80 @@
+import React from 'react';
+import { Badge, Row, StripedCard, Words } from '../../components';
+import {
+  counted,
+  formatDay,
+  formatDayMonth,
+  yearOf,
+  type Day,
+} from '../../core/calendar';
+import { countryName } from '../../core/countries';
+import {
+  validityOf,
+  type TravelDocument,
+  type Validity,
+} from '../../core/documents';
+import { toneColour, usePalette, type Tone } from '../../themes';
+
+interface DocumentCardProps {
+  document: TravelDocument;
+  today: Day;
+  onPress: () => void;
+}
+
+const BADGES: Record<Validity, { label: string; tone: Tone }> = {
+  valid: { label: 'Valid', tone: 'ok' },
+  under_six_months: { label: 'Under 6 months', tone: 'warning' },
+  expired: { label: 'Expired', tone: 'danger' },
+};
+
+export function DocumentCard({
+  document,
+  today,
+  onPress,
+}: DocumentCardProps): React.JSX.Element {
+  const { title, issuingCountry, expiryDate, attachmentIds } = document;
+  const validity = validityOf(expiryDate, today);
+  const badge = BADGES[validity];
+  const verb = validity === 'expired' ? 'Ended' : 'Expires';
+  const details = [
+    issuingCountry && countryName(issuingCountry),
+    attachmentIds.length > 0 && counted(attachmentIds.length, 'attachment'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  const expiry =
+    expiryDate === null ? 'No expiry' : `${verb} ${formatDay(expiryDate)}`;
+
+  return (
+    <StripedCard
+      label={[title, details, expiry, badge.label].filter(Boolean).join('. ')}
+      stripe={toneColour(usePalette(), badge.tone)}
+      onPress={onPress}
+      lead={
+        expiryDate === null ? (
+          <Words variant="caption" tone="dim">
+            {expiry}
+          </Words>
+        ) : (
+          <>
+            <Words variant="badge" tone="dim">
+              {verb}
+            </Words>
+            <Words strong>{formatDayMonth(expiryDate)}</Words>
+            <Words variant="caption">{yearOf(expiryDate)}</Words>
+          </>
+        )
+      }
+    >
+      <Words variant="row">{title}</Words>
+      {details !== '' && (
+        <Words variant="caption" tone="dim">
+          {details}
+        </Words>
+      )}
+      <Row>
+        <Badge {...badge} />
+      </Row>
+    </StripedCard>
+  );
+}

@@ -1,0 +1,121 @@
+import React, { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
+import {
+  ConfirmSheet,
+  DiscardSheet,
+  ErrorLine,
+  GlyphButton,
+  Page,
+  PillButton,
+} from '../../components';
+import {
+  BLANK_DOCUMENT,
+  documentFormOf,
+  documentFormSchema,
+  type TravelDocument,
+} from '../../core/documents';
+import { useLeaveGuard, useStoreDispatch, useTask } from '../../hooks';
+import { useAttachmentDraft } from '../../hooks/useAttachmentDraft';
+import { deleteDocument, saveDocument } from '../../redux/thunks/vault-thunks';
+import { SPACE } from '../../themes';
+import { AttachmentsSection } from './AttachmentsSection';
+import { DocumentFields } from './DocumentFields';
+import { VaultGate } from './VaultGate';
+
+interface DocumentEditorProps {
+  existing: TravelDocument | null;
+}
+
+/** Holds the draft above the gate, so that it outlives a lock. */
+export function DocumentEditor({
+  existing,
+}: DocumentEditorProps): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const { goBack } = useNavigation();
+  const saving = useTask();
+  const deleting = useTask();
+  const [confirming, setConfirming] = useState(false);
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(documentFormSchema),
+    defaultValues: documentFormOf(existing ?? BLANK_DOCUMENT),
+    mode: 'onTouched',
+  });
+  const savedIds = existing?.attachmentIds ?? [];
+  const files = useAttachmentDraft(savedIds);
+  const guard = useLeaveGuard(
+    formState.isDirty || files.isAdding || files.ids.join() !== savedIds.join(),
+  );
+
+  const save = handleSubmit(draft =>
+    saving.run(() =>
+      dispatch(
+        saveDocument({ existing, draft, attachmentIds: files.ids }),
+      ).then(guard.leave),
+    ),
+  );
+
+  return (
+    <>
+      <VaultGate onBack={goBack}>
+        <Page
+          fixed
+          title={existing ? 'Document' : 'New document'}
+          onBack={goBack}
+          trailing={
+            existing && (
+              <GlyphButton
+                icon="trash"
+                tone="danger"
+                label="Delete document"
+                onPress={() => setConfirming(true)}
+              />
+            )
+          }
+          footer={
+            <>
+              <ErrorLine message={saving.error} />
+              <PillButton
+                label="Save"
+                busy={saving.busy}
+                disabled={files.isAdding}
+                onPress={save}
+              />
+            </>
+          }
+        >
+          <ScrollViewContainer
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            <DocumentFields control={control} />
+            <AttachmentsSection draft={files} />
+          </ScrollViewContainer>
+        </Page>
+        {existing && confirming && (
+          <ConfirmSheet
+            title="Delete this document?"
+            text="Its attachments and reminders go with it. This cannot be undone."
+            confirmLabel="Delete"
+            busy={deleting.busy}
+            error={deleting.error}
+            onConfirm={() =>
+              deleting.run(() =>
+                dispatch(deleteDocument(existing.id)).then(guard.leave),
+              )
+            }
+            onCancel={() => setConfirming(false)}
+          />
+        )}
+      </VaultGate>
+      <DiscardSheet guard={guard} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACE.field, padding: SPACE.gutter, paddingTop: SPACE.small },
+});

@@ -1,0 +1,102 @@
+import React from 'react';
+import { useController, type Control } from 'react-hook-form';
+import {
+  CountryField,
+  DateField,
+  OptionField,
+  SwitchRow,
+  TextField,
+} from '../../components';
+import {
+  DOCUMENT_TYPES,
+  DOCUMENT_TYPE_NAMES,
+  type DocumentDraft,
+  type DocumentForm,
+} from '../../core/documents';
+import { useStoreValue } from '../../hooks';
+import { selectRecentCountries, selectToday } from '../../redux/selectors';
+
+type FormControl = Control<DocumentForm, unknown, DocumentDraft>;
+type TextName = 'title' | 'number' | 'issueDate' | 'expiryDate' | 'notes';
+
+interface DocumentFieldsProps {
+  control: FormControl;
+}
+
+const TYPE_OPTIONS = DOCUMENT_TYPES.map(value => ({
+  value,
+  label: DOCUMENT_TYPE_NAMES[value].one,
+}));
+
+/** Keeps what is typed out of the keyboard's dictionary and of autofill. */
+const PRIVATE = {
+  autoComplete: 'off',
+  autoCorrect: false,
+  importantForAutofill: 'no',
+  spellCheck: false,
+} as const;
+
+function useText(control: FormControl, name: TextName, deps?: TextName) {
+  const { field, fieldState } = useController({
+    control,
+    name,
+    rules: { deps },
+  });
+  const { value, onChange, onBlur, ref } = field;
+  return { value, onChange, onBlur, ref, error: fieldState.error?.message };
+}
+
+export function DocumentFields({
+  control,
+}: DocumentFieldsProps): React.JSX.Element {
+  const today = useStoreValue(selectToday);
+  const recent = useStoreValue(selectRecentCountries);
+  const type = useController({ control, name: 'type' }).field;
+  const title = useText(control, 'title');
+  const country = useController({ control, name: 'issuingCountry' }).field;
+  const number = useText(control, 'number');
+  const issueDate = useText(control, 'issueDate', 'expiryDate');
+  const expiryDate = useText(control, 'expiryDate');
+  const flag = useController({ control, name: 'isPassport' }).field;
+  const notes = useText(control, 'notes');
+
+  return (
+    <>
+      <OptionField
+        label="Type"
+        options={TYPE_OPTIONS}
+        value={type.value}
+        onChange={type.onChange}
+      />
+      <TextField label="Title" {...PRIVATE} {...title} />
+      <CountryField
+        label="Issuing country"
+        recent={recent}
+        value={country.value}
+        onChange={country.onChange}
+      />
+      <TextField
+        label="Document number"
+        autoCapitalize="characters"
+        {...PRIVATE}
+        {...number}
+      />
+      <DateField label="Issue date" clearable around={today} {...issueDate} />
+      <DateField
+        label="Expiry date"
+        hint="Leave empty if it does not expire."
+        clearable
+        around={today}
+        {...expiryDate}
+      />
+      <SwitchRow
+        label="Counts as a passport"
+        hint="Always warns at six months of validity left."
+        on={flag.value || type.value === 'passport'}
+        disabled={type.value === 'passport'}
+        onChange={flag.onChange}
+      />
+      <TextField label="Notes" multiline {...PRIVATE} {...notes} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import React, { useCallback, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { Page } from '../../components';
+import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
+import { unlockVault } from '../../redux/thunks/vault-thunks';
+import { hideFromCapture } from '../../services/privacy/privacy-service';
+import { VaultLock } from './VaultLock';
+
+interface VaultGateProps {
+  /** Leave out on the tab's own screen. */
+  onBack?: () => void;
+  children: React.ReactNode;
+}
+
+/**
+ * Stands round every vault screen. Locking unmounts the children rather than
+ * covering them, so that their sheets go too. A draft lives above the gate.
+ */
+export function VaultGate({
+  onBack,
+  children,
+}: VaultGateProps): React.ReactNode {
+  const dispatch = useStoreDispatch();
+  const { isOpen, problem } = useStoreValue(state => state.vault);
+  const { busy, error, run } = useTask();
+  const unlock = useCallback(
+    () => run(() => dispatch(unlockVault())),
+    [dispatch, run],
+  );
+
+  // The prompt comes on arriving at the screen, not on each return to the app.
+  const isOpenNow = useRef(isOpen);
+  isOpenNow.current = isOpen;
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOpenNow.current) {
+        unlock();
+      }
+      return hideFromCapture();
+    }, [unlock]),
+  );
+
+  return isOpen ? (
+    children
+  ) : (
+    <Page title="Vault" inTabs={!onBack} onBack={onBack}>
+      <VaultLock
+        problem={problem}
+        error={error}
+        busy={busy}
+        onUnlock={unlock}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Attachment } from '../../core/documents';
+import type { Database, Statement } from '../database';
+import { openRecord, sealRecord } from './sealed-record';
+
+/** Each file has a key of its own, kept under the vault's key. */
+export interface KeyedAttachment extends Attachment {
+  /** Base64; null when the row is damaged. */
+  readonly fileKey: string | null;
+}
+
+type Secrets = Pick<KeyedAttachment, 'fileName' | 'fileKey'>;
+type Row = Omit<Attachment, 'fileName'> & { sealed: string };
+
+const DAMAGED: Secrets = { fileName: 'Damaged file', fileKey: null };
+
+function placeOf(id: string): string {
+  return `attachment:${id}`;
+}
+
+export async function readAttachment(
+  database: Database,
+  key: Uint8Array,
+  id: string,
+): Promise<KeyedAttachment | null> {
+  const [found] = await database.read<Row>(
+    `SELECT id, kind, size_bytes AS sizeBytes, page_count AS pageCount, sealed
+    FROM attachments WHERE id = ?`,
+    [id],
+  );
+  if (!found) {
+    return null;
+  }
+  const { sealed, ...row } = found;
+  const secrets = await openRecord<Secrets>(key, placeOf(id), sealed);
+  return { ...row, ...(secrets ?? DAMAGED) };
+}
+
+/** Of one document, or of all. */
+export async function readAttachmentIds(
+  database: Database,
+  documentId: string | null = null,
+): Promise<string[]> {
+  const rows = await database.read<{ id: string }>(
+    'SELECT id FROM attachments WHERE document_id = coalesce(?, document_id)',
+    [documentId],
+  );
+  return rows.map(({ id }) => id);
+}
+
+export async function insertAttachmentStatement(
+  key: Uint8Array,
+  documentId: string,
+  { id, kind, sizeBytes, pageCount, fileName, fileKey }: KeyedAttachment,
+): Promise<Statement> {
+  const secrets: Secrets = { fileName, fileKey };
+  const sealed = await sealRecord(key, placeOf(id), secrets);
+  return {
+    sql: `INSERT INTO attachments
+      (id, document_id, kind, position, size_bytes, page_count, sealed)
+      VALUES (?, ?, ?, 0, ?, ?, ?)`,
+    params: [id, documentId, kind, sizeBytes, pageCount, sealed],
+  };
+}
+
+export function positionStatement(id: string, position: number): Statement {
+  return {
+    sql: 'UPDATE attachments SET position = ? WHERE id = ?',
+    params: [position, id],
+  };
+}
+
+export function pageCountStatement(id: string, pageCount: number): Statement {
+  return {
+    sql: 'UPDATE attachments SET page_count = ? WHERE id = ?',
+    params: [pageCount, id],
+  };
+}
+
+export function deleteAttachmentStatement(id: string): Statement {
+  return { sql: 'DELETE FROM attachments WHERE id = ?', params: [id] };
+}
