@@ -62,7 +62,7 @@ export function draftEffects(
     if (!rule.enabled || !coversCountry(rule, draft.countryCode)) {
       continue;
     }
-    const meter = meterFor(others, rule);
+    const meter = meterFor(others, rule, draft.arrival);
     if (!touches(meter, draft)) {
       continue;
     }
@@ -70,7 +70,11 @@ export function draftEffects(
     let openStayDeadline: OpenStayDeadline | null = null;
     if (open && lastDayOf(open, history.today) < draft.arrival) {
       withDraft ??= adding(others, draft);
-      openStayDeadline = deadlineOf(meterFor(withDraft, rule), open, draft);
+      openStayDeadline = deadlineOf(
+        meterFor(withDraft, rule, history.today),
+        open,
+        draft,
+      );
     }
     effects.push({ ...effectOn(meter, draft), openStayDeadline });
   }

@@ -1,14 +1,17 @@
+import type { Day } from '../calendar';
 import type { Meter } from '../forecast';
-import { perHistory, type History } from '../history';
+import type { History } from '../history';
 import type { Rule } from '../rules';
 import { schengenMeter } from '../schengen';
 import { ukMeter } from '../uk-srt';
 import { sptMeter } from '../us-spt';
 import { ownMeter } from './own-meter';
 
-const ownMeters = perHistory(() => new WeakMap<Rule, Meter>());
-
-export function meterFor(history: History, rule: Rule): Meter {
+/**
+ * A meter that answers for dates from `since` on. There can be many watchlists
+ * and custom rules, so theirs skip the years before that.
+ */
+export function meterFor(history: History, rule: Rule, since: Day): Meter {
   switch (rule.kind) {
     case 'schengen':
       return { ...schengenMeter(history), rule };
@@ -16,11 +19,7 @@ export function meterFor(history: History, rule: Rule): Meter {
       return { ...sptMeter(history), rule };
     case 'uk_srt':
       return ukMeter(history, rule);
-    default: {
-      const meters = ownMeters(history);
-      const meter = meters.get(rule) ?? ownMeter(history, rule);
-      meters.set(rule, meter);
-      return meter;
-    }
+    default:
+      return ownMeter(history, rule, since);
   }
 }

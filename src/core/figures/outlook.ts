@@ -25,7 +25,7 @@ export interface OutlookDay extends Reading {
 
 /** Today and the 366 dates after it. For the UK, `used` includes that night. */
 export function outlookOf(history: History, rule: Rule): OutlookDay[] {
-  const meter = meterFor(ongoingHistory(history), rule);
+  const meter = meterFor(ongoingHistory(history), rule, history.today);
   const { today } = history;
   const last = today + OUTLOOK_DAYS;
   const days = tabulated(meter.days, { from: today - OUTLOOK_DAYS, to: last });
@@ -47,7 +47,7 @@ export function lastSafeDayFrom(
   rule: Rule,
   from: Day,
 ): Day | null {
-  const meter = meterFor(ongoingHistory(history), rule);
+  const meter = meterFor(ongoingHistory(history), rule, from);
   const broken = firstBrokenDay(
     meter,
     meter.days,

@@ -1,26 +1,16 @@
-import {
-  calendarYear,
-  taxYearOf,
-  ukTaxYear,
-  yearOf,
-  type Day,
-  type DayRange,
-} from '../calendar';
+import { calendarYear, yearOf, type Day } from '../calendar';
 import {
   ALWAYS,
   dateMeter,
   remembering,
   rollingWindow,
+  separateWindows,
+  taxYearAround,
   type Meter,
+  type Windows,
 } from '../forecast';
-import { countIn, type History } from '../history';
+import { countIn, staysIn, type History } from '../history';
 import type { Rule } from '../rules';
-
-type Windows = Pick<Meter, 'windowOn' | 'reachOf'>;
-
-function periods(windowOn: (day: Day) => DayRange): Windows {
-  return { windowOn, reachOf: day => windowOn(day).to };
-}
 
 function windowsOf({
   windowType,
@@ -34,26 +24,27 @@ function windowsOf({
   }
   if (windowType === 'fixed' && fixedStart !== null && fixedEnd !== null) {
     const window = { from: fixedStart, to: fixedEnd };
-    return periods(() => window);
+    return separateWindows(() => window);
   }
   if (windowType === 'calendar_year') {
-    return periods(remembering(day => calendarYear(yearOf(day))));
+    return separateWindows(remembering(day => calendarYear(yearOf(day))));
   }
   if (windowType === 'uk_tax_year') {
-    return periods(remembering(day => ukTaxYear(taxYearOf(day))));
+    return separateWindows(taxYearAround);
   }
   throw new Error(`The rule "${name}" has no complete window.`);
 }
 
 /** A watchlist or a custom rule. Neither knows of exemptions. */
-export function ownMeter(history: History, rule: Rule): Meter {
+export function ownMeter(history: History, rule: Rule, since: Day): Meter {
   const windows = windowsOf(rule);
   const countries = new Set(rule.countries);
   const scope =
     rule.windowType === 'fixed' ? windows.windowOn(history.today) : ALWAYS;
-  return dateMeter(history, rule, {
+  const stays = staysIn(history, [...countries], windows.windowOn(since).from);
+  return dateMeter(history, stays, {
     ...windows,
-    countries: [...countries],
+    rule,
     // Some countries treat day 183 itself as residence.
     fewestLeft: rule.kind === 'watchlist' ? 1 : 0,
     scopeOf: ({ countryCode }) => (countries.has(countryCode) ? scope : null),

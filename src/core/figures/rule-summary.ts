@@ -28,7 +28,10 @@ export function ruleSummary(
       return ukSummary(history, rule, ukAnswers);
     default:
       return {
-        ...summarise(meterFor(history, rule), visitTo(rule.countries[0])),
+        ...summarise(
+          meterFor(history, rule, history.today),
+          visitTo(rule.countries[0]),
+        ),
         kind: rule.kind,
       };
   }

@@ -1,7 +1,7 @@
 import type { Day } from '../calendar';
-import { countIn, type DaySet } from '../history';
+import type { DaySet } from '../history';
 import type { Stay } from '../stays';
-import { stayCountedOn, type Meter } from './meter';
+import { stayCountedOn, usedOn, type Meter } from './meter';
 
 export interface Breach {
   /** For the UK, the date whose midnight breaks the rule. */
@@ -54,13 +54,19 @@ export function laterDayBroken(
   trial: DaySet,
   lastDay: Day,
 ): Day | null {
-  const day = firstBrokenDay(meter, trial, lastDay + 1, meter.reachOf(lastDay));
-  if (day === null) {
-    return null;
+  const reach = meter.reachOf(lastDay);
+  let day = firstBrokenDay(meter, trial, lastDay + 1, reach);
+  while (
+    day !== null &&
+    usedOn(meter, trial, day) <= usedOn(meter, logged, day)
+  ) {
+    // Windows only move forward, so a stay that does not raise this day raises
+    // no later one, unless it has used up the UK's exceptional nights.
+    day = meter.countsNights
+      ? firstBrokenDay(meter, trial, day + 1, reach)
+      : null;
   }
-  // Windows only move forward: if this day is not raised, no later one is.
-  const { from } = meter.windowOn(day);
-  return countIn(trial, from, day) > countIn(logged, from, day) ? day : null;
+  return day;
 }
 
 export function brokenTripOn(meter: Meter, day: Day): BrokenTrip {

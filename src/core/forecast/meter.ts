@@ -1,12 +1,9 @@
 import type { Day, DayRange } from '../calendar';
-import type { CountryCode } from '../countries';
 import {
-  Runs,
   countIn,
   intersect,
-  staysIn,
   staysOn,
-  withRange,
+  type Runs,
   type DaySet,
   type History,
 } from '../history';
@@ -78,63 +75,4 @@ export function stayCountedOn(meter: Meter, day: Day): Stay {
     return span !== null && span.from <= day && day <= span.to;
   });
   return stays[stays.length - 1];
-}
-
-type DateRule = Pick<
-  Meter,
-  'windowOn' | 'reachOf' | 'daysLeft' | 'weighted' | 'scopeOf'
-> & {
-  readonly countries: readonly CountryCode[];
-  readonly fewestLeft?: number;
-};
-
-/** The meter of a rule on which any part of a day counts. */
-export function dateMeter(
-  history: History,
-  rule: Rule,
-  { countries, fewestLeft = 0, ...terms }: DateRule,
-): Meter {
-  const { scopeOf } = terms;
-  const stays = staysIn(history, countries);
-  const ranges: DayRange[] = [];
-  for (let index = 0; index < stays.length; index++) {
-    const stay = stays[index];
-    const scope = scopeOf(stay);
-    const span = scope && spanOf(stay, history.today, false);
-    const counted =
-      scope &&
-      span &&
-      (span.from >= scope.from && span.to <= scope.to
-        ? span
-        : intersect(scope, span));
-    if (counted) {
-      ranges.push(counted);
-    }
-  }
-  const logged = new Runs(ranges);
-  return {
-    history,
-    rule,
-    days: logged,
-    countsNights: false,
-    fewestLeft,
-    ...terms,
-    withVisit: (visit, range, days = logged) => {
-      const scope = scopeOf(visit);
-      return withRange(days, scope && intersect(scope, range));
-    },
-  };
-}
-
-/** Finding a date's year is slow without a JIT, and most questions repeat it. */
-export function remembering<T extends DayRange>(
-  periodAround: (day: Day) => T,
-): (day: Day) => T {
-  let last: T | null = null;
-  return day => {
-    if (last === null || day < last.from || day > last.to) {
-      last = periodAround(day);
-    }
-    return last;
-  };
 }

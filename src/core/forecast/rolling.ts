@@ -1,9 +1,8 @@
 import type { Day, DayRange } from '../calendar';
 import { usedOn, type Meter } from './meter';
+import type { Windows } from './periods';
 
-export function rollingWindow(
-  length: number,
-): Pick<Meter, 'windowOn' | 'reachOf'> {
+export function rollingWindow(length: number): Windows {
   return {
     windowOn: day => ({ from: day - length + 1, to: day }),
     reachOf: day => day + length - 1,

@@ -54,7 +54,9 @@ export function openStayUnder(meter: Meter): Stay | null {
   }
   const from = Math.max(today, openStay.arrival);
   const waived =
-    openStay.exemption === 'uk_exceptional' && !hasDay(meter.days, from);
+    meter.countsNights &&
+    openStay.exemption === 'uk_exceptional' &&
+    !hasDay(meter.days, from);
   return !waived && intersect(scope, { from, to: horizonFrom(from + 1) })
     ? openStay
     : null;

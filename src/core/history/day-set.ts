@@ -17,6 +17,9 @@ export function hasDay(days: DaySet, day: Day): boolean {
 }
 
 export function intersect(a: DayRange, b: DayRange): DayRange | null {
+  if (a.from >= b.from && a.to <= b.to) {
+    return a.from <= a.to ? a : null;
+  }
   const from = Math.max(a.from, b.from);
   const to = Math.min(a.to, b.to);
   return from <= to ? { from, to } : null;

@@ -1,6 +1,12 @@
 import type { Day, DayRange } from '../calendar';
 import type { CountryCode } from '../countries';
-import { StayFinder, datesOf, hasRunInto, type Stay } from '../stays';
+import {
+  StayFinder,
+  datesOf,
+  firstIndexWhere,
+  hasRunInto,
+  type Stay,
+} from '../stays';
 import { Runs } from './runs';
 
 /** The log as it stands on one date. Every figure is worked out from this. */
@@ -39,21 +45,29 @@ const placesByCountry = perHistory(({ stays }) => {
   return places;
 });
 
-/** Oldest first. */
+/** The stays in some countries. Those that ended before `since` may be left out. */
 export function staysIn(
   history: History,
   countries: readonly CountryCode[],
+  since: Day = -Infinity,
 ): Stay[] {
+  const { stays, finder } = history;
   const byCountry = placesByCountry(history);
+  const first = finder.firstReaching(since);
   const none: number[] = [];
-  const places = new Int32Array(
-    none.concat(...countries.map(code => byCountry[code] ?? none)),
-  ).sort();
-  const stays: Stay[] = [];
+  const tails = countries.map(code => {
+    const all = byCountry[code] ?? none;
+    return all.slice(firstIndexWhere(all.length, index => all[index] >= first));
+  });
+  const places = new Int32Array(none.concat(...tails)).sort();
+  const found = finder.open.filter(
+    stay =>
+      countries.includes(stay.countryCode) && stays.lastIndexOf(stay) < first,
+  );
   for (let index = 0; index < places.length; index++) {
-    stays.push(history.stays[places[index]]);
+    found.push(stays[places[index]]);
   }
-  return stays;
+  return found;
 }
 
 /** The stays that cover any date of the range, oldest first. */

@@ -31,7 +31,9 @@ export class Runs implements DaySet {
     const { starts, ends, before } = this;
     let end = -Infinity;
     let size = 0;
-    for (const { from, to } of byStart(ranges)) {
+    const sorted = byStart(ranges);
+    for (let index = 0; index < sorted.length; index++) {
+      const { from, to } = sorted[index];
       if (from > end + 1) {
         starts.push(from);
         before.push(size);

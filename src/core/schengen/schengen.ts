@@ -12,7 +12,7 @@ import {
   type Summary,
   type Visit,
 } from '../forecast';
-import { perHistory, type History } from '../history';
+import { perHistory, staysIn, type History } from '../history';
 import {
   BUILT_IN_RULES,
   SCHENGEN_CODES,
@@ -31,9 +31,10 @@ const SCOPES: Readonly<Partial<Record<string, DayRange>>> = Object.fromEntries(
 );
 
 export const schengenMeter: (history: History) => Meter = perHistory(history =>
-  dateMeter(history, BUILT_IN_RULES.schengen, {
+  dateMeter(history, staysIn(history, SCHENGEN_CODES), {
+    rule: BUILT_IN_RULES.schengen,
     ...rollingWindow(SCHENGEN_WINDOW),
-    countries: SCHENGEN_CODES,
+    fewestLeft: 0,
     scopeOf: ({ countryCode, exemption }) =>
       exemption === 'permit' ? null : SCOPES[countryCode] ?? null,
     daysLeft: (days, day) =>

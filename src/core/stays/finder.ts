@@ -31,6 +31,12 @@ export class StayFinder<T extends StayDraft> {
     this.open = open;
   }
 
+  /** Every closed stay before this index ends before the date. */
+  firstReaching(day: Day): number {
+    const { reach } = this;
+    return firstIndexWhere(reach.length, index => reach[index] >= day);
+  }
+
   /** The stays that cover any date of the range, oldest first. */
   touching(range: DayRange): T[] {
     const found: T[] = [];
@@ -43,8 +49,8 @@ export class StayFinder<T extends StayDraft> {
 
   /** A stay that touches the range and passes the test; closed ones come first. */
   find({ from, to }: DayRange, passes: (stay: T) => boolean): T | null {
-    const { stays, reach, today } = this;
-    const first = firstIndexWhere(stays.length, index => reach[index] >= from);
+    const { stays, today } = this;
+    const first = this.firstReaching(from);
     for (let at = first; at < stays.length && stays[at].arrival <= to; at++) {
       const stay = stays[at];
       if (stay.departure !== null && stay.departure >= from && passes(stay)) {

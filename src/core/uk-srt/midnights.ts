@@ -1,5 +1,11 @@
-import { taxYearOf, ukTaxYear, type Day, type DayRange } from '../calendar';
-import { ALWAYS, remembering, spanOf, type Meter } from '../forecast';
+import type { Day, DayRange } from '../calendar';
+import {
+  ALWAYS,
+  separateWindows,
+  spanOf,
+  taxYearAround,
+  type Meter,
+} from '../forecast';
 import {
   Runs,
   countIn,
@@ -15,9 +21,7 @@ export const EXCEPTIONAL_CAP = 60;
 
 type UkStay = Pick<Stay, 'arrival' | 'departure' | 'exemption'>;
 
-const taxYearAround = remembering(day => ukTaxYear(taxYearOf(day)));
-
-/** A night goes by the date that it ends: the night of 5 April is 5 April. */
+/** A midnight goes by the date that it ends, so 5 April's is in the old year. */
 export function nightsOf(stays: readonly UkStay[], today: Day): DayRange[] {
   const nights: DayRange[] = [];
   for (const stay of stays) {
@@ -76,8 +80,7 @@ export function ukMeter(history: History, rule: Rule): Meter {
     days: ukNights(history),
     countsNights: true,
     fewestLeft: 0,
-    windowOn: taxYearAround,
-    reachOf: day => taxYearAround(day).to,
+    ...separateWindows(taxYearAround),
     daysLeft: (days, day) =>
       rule.limitDays - 1 - countIn(days, taxYearAround(day).from, day),
     scopeOf: ({ countryCode, exemption }) =>

@@ -16,7 +16,13 @@ import {
   type Summary,
   type Tense,
 } from '../forecast';
-import { countIn, perHistory, type DaySet, type History } from '../history';
+import {
+  countIn,
+  perHistory,
+  staysIn,
+  type DaySet,
+  type History,
+} from '../history';
 import { BUILT_IN_RULES, type Rule } from '../rules';
 import {
   sptAllowance,
@@ -51,8 +57,9 @@ function daysByYear(days: DaySet, day: Day, upTo: Day = day): SptDays {
 }
 
 export const sptMeter: (history: History) => Meter = perHistory(history =>
-  dateMeter(history, BUILT_IN_RULES.us_spt, {
-    countries: ['US'],
+  dateMeter(history, staysIn(history, ['US']), {
+    rule: BUILT_IN_RULES.us_spt,
+    fewestLeft: 0,
     scopeOf: ({ countryCode, exemption }) =>
       countryCode === 'US' && exemption !== 'us_excluded' ? ALWAYS : null,
     windowOn: day => {
