@@ -1,0 +1,225 @@
+import fc from 'fast-check';
+import { draftEffects, ruleSummary } from '../../../src/core/figures';
+import { indexHistory, whatIf } from '../../../src/core/history';
+import { Refusal } from '../../../src/core/errors';
+import { BUILT_IN_RULES } from '../../../src/core/rules';
+import {
+  applyChange,
+  changeForEdit,
+  clashesInBatch,
+  compareStays,
+  conflictsOf,
+  stayDraftSchema,
+} from '../../../src/core/stays';
+import { between, check, stayFrom } from './arbitraries';
+import { datesIn, day, nightsIn } from './reference/presence';
+
+const START = day('2027-01-06');
+
+// A few weeks and three countries, so that nearly every edit meets a neighbour.
+const crowded = fc
+  .record({
+    code: fc.constantFrom('FR', 'GB', 'TH'),
+    offset: between(-12, 16),
+    length: fc.oneof(between(0, 2), between(0, 14)),
+    exempt: between(0, 3),
+    openness: between(0, 3),
+  })
+  .map(each => stayFrom(each, START + each.offset, each.openness === 0));
+
+const step = fc.record({
+  draft: crowded,
+  editing: between(0, 11),
+  keepDates: fc.boolean(),
+  pick: between(0, 5),
+  daysPass: fc.constantFrom(0, 0, 0, 1, 4),
+});
+
+/** Two stays hold one night, one has a date inside the other, or they are the same. */
+function clash(a, b, today) {
+  const inside = (one, other) =>
+    datesIn(other, today)
+      .slice(1, -1)
+      .some(date => datesIn(one, today).includes(date));
+  const slept = stay =>
+    nightsIn(stay, today).filter(
+      night =>
+        stay.departure !== null || night < today || night === stay.arrival,
+    );
+  return (
+    (a.departure === null && b.departure === null) ||
+    ['countryCode', 'arrival', 'departure'].every(key => a[key] === b[key]) ||
+    slept(a).some(night => slept(b).includes(night)) ||
+    inside(a, b) ||
+    inside(b, a)
+  );
+}
+
+function clashingPairs(stays, today) {
+  return stays.flatMap((a, index) =>
+    stays
+      .slice(index + 1)
+      .filter(b => clash(a, b, today))
+      .map(b => [a, b]),
+  );
+}
+
+/** Plays the steps, taking an offer for every conflict, and inspects each save. */
+function play(steps, inspect) {
+  let stays = [];
+  let today = START;
+  let ids = 0;
+  const stamps = { now: 'now', newId: () => `id-${++ids}` };
+  for (const { draft: typed, editing, keepDates, pick, daysPass } of steps) {
+    today += daysPass;
+    const edited = stays[editing];
+    const draft = edited && keepDates ? { ...edited, note: 'changed' } : typed;
+    const edit = { draft, editingId: edited?.id ?? null, accepted: {} };
+    const conflicts = conflictsOf(stays, edit, today);
+    const taken = conflicts.map(({ neighbour, offers }) => ({
+      neighbour,
+      ...offers[pick % offers.length],
+    }));
+    for (const { neighbour, kind } of taken) {
+      expect(() => changeForEdit(stays, edit, today, stamps)).toThrow(Refusal);
+      edit.accepted[neighbour.id] = kind;
+    }
+    const change = changeForEdit(stays, edit, today, stamps);
+    const after = applyChange(stays, change);
+    inspect({
+      before: stays,
+      after,
+      saved: change.saved[0],
+      edit,
+      taken,
+      today,
+    });
+    stays = after;
+  }
+}
+
+const steps = fc.array(step, { minLength: 4, maxLength: 14, size: 'max' });
+
+test('no edit leaves an overlap, but for a plan that time has carried the open stay into', () => {
+  check(400, steps, sequence =>
+    play(sequence, ({ before, after, today }) => {
+      expect(after).toEqual([...after].sort(compareStays));
+      expect(new Set(after.map(stay => stay.id)).size).toBe(after.length);
+      expect(
+        after.filter(stay => !stayDraftSchema.safeParse(stay).success),
+      ).toEqual([]);
+      const wasOpen = before.find(stay => stay.departure === null);
+      for (const pair of clashingPairs(after, today)) {
+        const [open, plan] = pair[0].departure === null ? pair : pair.reverse();
+
+        expect(open.departure).toBeNull();
+        expect(plan.departure).not.toBeNull();
+        expect(plan.arrival).toBeGreaterThanOrEqual(open.arrival);
+        // The plan, or the one it was split from, had already come due.
+        const due = before.filter(
+          stay =>
+            stay !== wasOpen &&
+            stay.countryCode === plan.countryCode &&
+            stay.arrival >= wasOpen.arrival &&
+            stay.arrival <= Math.min(today, plan.arrival) &&
+            stay.departure >= plan.departure,
+        );
+        expect(due).not.toEqual([]);
+      }
+    }),
+  );
+});
+
+test('no edit drops a date that the traveller did not give up', () => {
+  check(400, steps, sequence =>
+    play(sequence, ({ before, after, saved, edit, taken, today }) => {
+      const { countryCode, arrival, departure, exemption, note } = edit.draft;
+      expect(saved).toMatchObject({
+        countryCode,
+        arrival,
+        departure,
+        exemption,
+        note,
+      });
+      const covered = new Set(after.flatMap(stay => datesIn(stay, today)));
+      const drafted = datesIn(saved, today);
+      for (const stay of before.filter(({ id }) => id !== edit.editingId)) {
+        const offer = taken.find(({ neighbour }) => neighbour === stay);
+        if (!offer) {
+          expect(after).toContain(stay);
+          continue;
+        }
+        for (const dates of offer.remains) {
+          expect(after).toContainEqual(
+            expect.objectContaining({
+              ...dates,
+              countryCode: stay.countryCode,
+              exemption: stay.exemption,
+              note: stay.note,
+            }),
+          );
+        }
+        // Dates are lost only after a stay that the traveller says came next.
+        const lost = datesIn(stay, today).filter(date => !covered.has(date));
+        const leftForGood =
+          offer.kind === 'close' ||
+          saved.departure === null ||
+          (offer.kind === 'replace' && stay.departure === null);
+        expect(
+          lost.filter(
+            date => !leftForGood || date <= drafted[drafted.length - 1],
+          ),
+        ).toEqual([]);
+        if (offer.kind !== 'close') {
+          const gained = offer.remains
+            .flatMap(dates => datesIn(dates, today))
+            .filter(date => !datesIn(stay, today).includes(date));
+          expect(gained).toEqual([]);
+        }
+      }
+    }),
+  );
+});
+
+test('the editor shows the count that saving will give', () => {
+  const rule = BUILT_IN_RULES.schengen;
+  check(100, steps, sequence =>
+    play(sequence, ({ before, after, saved, edit, today }) => {
+      const effects = draftEffects(indexHistory(before, today), [rule], edit);
+      expect(effects).toHaveLength(
+        saved.countryCode === 'FR' && !saved.exemption ? 1 : 0,
+      );
+      for (const effect of effects) {
+        const then = whatIf(indexHistory(after, today), effect.day, true);
+        expect(effect.used).toBe(ruleSummary(then, rule, {}).used);
+      }
+    }),
+  );
+});
+
+test('a batch admits what fits, and names a real clash for the rest', () => {
+  const batch = fc.array(crowded, { maxLength: 8 });
+  check(400, fc.tuple(batch, batch), batches => {
+    let log = [];
+    for (const rows of batches) {
+      const clashes = clashesInBatch(log, rows, START);
+      const admitted = rows.filter((_, index) => clashes[index] === null);
+      clashes.forEach((found, index) => {
+        if (found) {
+          const { kind, other, otherIndex } = found;
+          const row = rows[index];
+          expect(clash(row, other, START)).toBe(true);
+          expect(otherIndex === null ? log : admitted).toContain(other);
+          expect(otherIndex === null || rows[otherIndex] === other).toBe(true);
+          expect(kind === 'duplicate').toBe(
+            ['countryCode', 'arrival', 'departure'].every(
+              key => row[key] === other[key],
+            ),
+          );
+        }
+      });
+      log = [...log, ...admitted];
+      expect(clashingPairs(log, START)).toEqual([]);
+    }
+  });
+});
