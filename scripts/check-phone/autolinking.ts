@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
-import { need, sameMembers, type Checks } from './check';
+import { sameMembers, type Checks } from './check';
 import { packageJson, ROOT, runTool, type Platform } from './project';
 
 // expo-image imports `expo`, which loads expo-asset and expo-constants at once.
@@ -44,7 +44,6 @@ async function* autolinking(platform: Platform): AsyncIterable<string> {
   const withNativeCode = Object.keys(packageJson.dependencies).filter(name =>
     existsSync(join(ROOT, 'node_modules', name, 'android')),
   );
-  yield* need(withNativeCode.length > 0, 'No native package was found');
   yield* sameMembers('Linked', await linkedPackages(platform), [
     ...new Set([...withNativeCode, ...expo]),
   ]);

@@ -2,8 +2,11 @@
 // it generated: every module registered, every method there with its signature.
 import { basename } from 'node:path';
 import { mentions, need, sameMembers, type Checks } from './check';
-import { filesIn, OUT, packageJson, read, runTool } from './project';
+import { filesIn, OUT, packageJson, PLATFORMS, read, run } from './project';
 
+const COMBINE =
+  'node_modules/@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js';
+const GENERATE = 'node_modules/react-native/scripts/generate-specs-cli.js';
 const GENERATED = `${OUT}/codegen`;
 const { name: library, jsSrcsDir, ios } = packageJson.codegenConfig;
 
@@ -47,9 +50,22 @@ function* objcModule(module: string): Iterable<string> {
   ]);
 }
 
+/** The steps of `react-native codegen`, which itself fails if a path has a space. */
+async function generate(): Promise<void> {
+  const schema = `${OUT}/schema.json`;
+  await run(process.execPath, [COMBINE, schema, jsSrcsDir]);
+  for (const platform of PLATFORMS) {
+    await run(process.execPath, [
+      GENERATE,
+      ...['--platform', platform, '--schemaPath', schema],
+      ...['--libraryName', library, '--libraryType', 'modules'],
+      ...['--outputDir', `${GENERATED}/${platform}`],
+    ]);
+  }
+}
+
 async function* codegen(): AsyncIterable<string> {
-  const output = ['--outputPath', GENERATED];
-  await runTool('react-native', ['codegen', '--platform', 'all', ...output]);
+  await generate();
 
   const modules = filesIn(jsSrcsDir, /\/Native\w+\.ts$/).map(file =>
     basename(file, '.ts'),

@@ -32,7 +32,7 @@ async function problemsOf(check: Check): Promise<string[]> {
   } catch (error) {
     problems.push(errorText(error));
   }
-  return problems;
+  return [...new Set(problems)];
 }
 
 async function main(words: string[]): Promise<boolean> {

@@ -1,3 +1,68 @@
-import type { Watcher } from '../types';
+import { NoSpaceError, Refusal } from '../../core/errors';
+import type {
+  Offer,
+  PurchaseResult,
+  PurchaseService,
+} from '../../services/purchases/purchases';
+import type { Thunk, Watcher } from '../types';
+import { saveSettings } from './settings-thunks';
 
-export const watchUpgrade = (): Watcher => () => () => undefined;
+/** Stores the store's answer. No key means no upgrade. */
+const recordUpgrade =
+  (proLicenseKey: string | null): Thunk =>
+  async (dispatch, _getState, { clock, flags }) => {
+    const isPro = proLicenseKey !== null;
+    const proCheckedAt = clock.timestamp();
+    await dispatch(saveSettings({ isPro, proLicenseKey, proCheckedAt }));
+    await flags.set('cachedIsPro', isPro);
+  };
+
+/** Never rejects. Whatever goes wrong leaves the upgrade for the next check. */
+export const refreshUpgrade =
+  (): Thunk =>
+  async (dispatch, getState, { purchases }) => {
+    const answer = await purchases.isEntitled();
+    const lost = answer.status === 'notOwned' && getState().settings.isPro;
+    if (answer.status === 'owned' || lost) {
+      const key = answer.status === 'owned' ? answer.licenseKey : null;
+      await dispatch(recordUpgrade(key)).catch(() => undefined);
+    }
+  };
+
+export const watchUpgrade =
+  (): Watcher =>
+  (dispatch, _getState, { lifecycle, purchases }) => {
+    const refresh = (): Promise<void> => dispatch(refreshUpgrade());
+    const stops = [
+      purchases.onChange(refresh),
+      lifecycle.onForeground(refresh),
+    ];
+    refresh();
+    return () => stops.forEach(stop => stop());
+  };
+
+export const fetchOffer =
+  (): Thunk<Promise<Offer | null>> =>
+  (_dispatch, _getState, { purchases }) =>
+    purchases.getOffer();
+
+export type UpgradeRequest = keyof Pick<PurchaseService, 'buy' | 'restore'>;
+
+export const requestUpgrade =
+  (request: UpgradeRequest): Thunk<Promise<PurchaseResult>> =>
+  async (dispatch, _getState, { purchases }) => {
+    const result = await purchases[request]();
+    if (result.outcome === 'purchased') {
+      await dispatch(recordUpgrade(result.licenseKey)).catch(error => {
+        // The usual "nothing was changed" would be untrue after a payment.
+        const advice =
+          error instanceof NoSpaceError
+            ? 'Not enough space to save the upgrade. Free some storage, then'
+            : 'The upgrade could not be saved. Please';
+        throw new Refusal(
+          `${advice} tap Restore purchase. You will not be charged again.`,
+        );
+      });
+    }
+    return result;
+  };

@@ -1,6 +1,67 @@
 import React from 'react';
-import { Page } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+import {
+  Column,
+  Glyph,
+  PillButton,
+  Row,
+  SheetPanel,
+  Words,
+} from '../../components';
+import type { IconName } from '../../constants';
+import { FREE_RULES } from '../../core/rule-form';
+import { useStoreValue } from '../../hooks';
+import { selectSettings } from '../../redux/selectors';
+import { OfferPanel } from './OfferPanel';
+import { OutcomeNotice } from './OutcomeNotice';
+import { useUpgradeRequest } from './useUpgradeRequest';
+
+const BENEFITS: { icon: IconName; title: string; text: string }[] = [
+  {
+    icon: 'rules',
+    title: 'Unlimited custom rules',
+    text: `A watchlist or a limit for every country and visa. The free app has ${FREE_RULES}, beside Schengen, the US and the UK.`,
+  },
+  {
+    icon: 'share',
+    title: 'Travel-history exports',
+    text: 'Any range of dates as a CSV or a PDF, for a visa form or an accountant.',
+  },
+];
 
 export function UpgradeScreen(): React.JSX.Element {
-  return <Page title="Upgrade">{null}</Page>;
+  const { goBack } = useNavigation();
+  const { isPro } = useStoreValue(selectSettings);
+  const requests = useUpgradeRequest();
+
+  return (
+    <SheetPanel title={isPro ? 'You are upgraded' : 'Upgrade'} onClose={goBack}>
+      {BENEFITS.map(({ icon, title, text }) => (
+        <Row key={title} accessible top gap="medium">
+          <Glyph name={icon} tone="ok" />
+          <Column grow gap="none">
+            <Words strong variant="row">
+              {title}
+            </Words>
+            <Words tone="dim">{text}</Words>
+          </Column>
+        </Row>
+      ))}
+      <OutcomeNotice requests={requests} isPro={isPro} />
+      {isPro ? (
+        <PillButton label="Done" onPress={goBack} />
+      ) : (
+        <>
+          <OfferPanel requests={requests} />
+          <PillButton
+            kind="secondary"
+            label="Restore purchase"
+            busy={requests.running === 'restore'}
+            disabled={requests.running !== null}
+            onPress={() => requests.send('restore')}
+          />
+        </>
+      )}
+    </SheetPanel>
+  );
 }

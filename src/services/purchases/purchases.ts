@@ -5,6 +5,8 @@ export interface Offer {
   readonly productId: string;
   /** As the store writes it, in the account's currency. */
   readonly price: string;
+  /** Set when this is not a real store, to be shown beside the price. */
+  readonly notice?: string;
 }
 
 export type FailureReason = 'unreachable' | 'refused' | 'nothingToRestore';
@@ -22,8 +24,6 @@ export type Ownership =
 
 /** No call rejects: whatever the store does is one of the answers. */
 export interface PurchaseService {
-  /** Set when this is not a real store, to be shown beside the price. */
-  readonly notice?: string;
   /** Null when the store gives no price. */
   getOffer(): Promise<Offer | null>;
   buy(): Promise<PurchaseResult>;

@@ -1,5 +1,10 @@
-export type UpgradeServices = object;
+import { createPurchaseService } from './purchase-service';
+import type { PurchaseService } from './purchases';
+
+export interface UpgradeServices {
+  readonly purchases: PurchaseService;
+}
 
 export function createUpgradeServices(): UpgradeServices {
-  return {};
+  return { purchases: createPurchaseService() };
 }

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useStoreDispatch, useTask } from '../../hooks';
+import {
+  requestUpgrade,
+  type UpgradeRequest,
+} from '../../redux/thunks/upgrade-thunks';
+import type { PurchaseResult } from '../../services/purchases/purchases';
+
+export interface Attempt {
+  readonly request: UpgradeRequest;
+  /** Null until the store has answered. */
+  readonly result: PurchaseResult | null;
+}
+
+export interface UpgradeRequests {
+  readonly last: Attempt | null;
+  /** The request that is waiting for the store. */
+  readonly running: UpgradeRequest | null;
+  readonly error: string | null;
+  send(request: UpgradeRequest): Promise<void>;
+}
+
+export function useUpgradeRequest(): UpgradeRequests {
+  const dispatch = useStoreDispatch();
+  const { busy, error, run } = useTask();
+  const [last, setLast] = useState<Attempt | null>(null);
+  return {
+    last,
+    error,
+    running: busy && last ? last.request : null,
+    send: request =>
+      run(async () => {
+        setLast({ request, result: null });
+        setLast({ request, result: await dispatch(requestUpgrade(request)) });
+      }),
+  };
+}
