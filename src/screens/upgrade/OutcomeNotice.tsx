@@ -67,5 +67,9 @@ export function OutcomeNotice({
   isPro,
 }: OutcomeNoticeProps): React.JSX.Element {
   const message = last && messageOf(last, isPro);
-  return message ? <Notice {...message} /> : <ErrorLine message={error} />;
+  return message ? (
+    <Notice {...message} />
+  ) : (
+    <ErrorLine message={isPro ? null : error} />
+  );
 }

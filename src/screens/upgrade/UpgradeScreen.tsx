@@ -20,7 +20,7 @@ const BENEFITS: { icon: IconName; title: string; text: string }[] = [
   {
     icon: 'rules',
     title: 'Unlimited custom rules',
-    text: `A watchlist or a limit for every country and visa. The free app has ${FREE_RULES}, beside Schengen, the US and the UK.`,
+    text: `A watchlist or a limit for every country and visa. The free app allows ${FREE_RULES} of your own.`,
   },
   {
     icon: 'share',
