@@ -1,3 +1,4 @@
+import { Refusal } from '../errors';
 import { isOwnRule, type Rule } from '../rules';
 
 export const FREE_RULES = 2;
@@ -5,4 +6,12 @@ export const FREE_RULES = 2;
 /** Rules beyond the limit, after a lost upgrade, still count and can be edited. */
 export function canAddRule(rules: readonly Rule[], isPro: boolean): boolean {
   return isPro || rules.filter(isOwnRule).length < FREE_RULES;
+}
+
+export class FreeLimitError extends Refusal {
+  constructor() {
+    super(
+      `The free app holds ${FREE_RULES} rules of your own. Upgrade to add more.`,
+    );
+  }
 }

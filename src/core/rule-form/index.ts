@@ -2,3 +2,4 @@ export * from './fields';
 export * from './free-limit';
 export * from './rule-form';
 export * from './stored-rule';
+export * from './rule-terms';

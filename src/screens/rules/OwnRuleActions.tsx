@@ -1,5 +1,44 @@
+import React, { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { Column, ConfirmSheet, PillButton } from '../../components';
 import type { Rule } from '../../core/rules';
+import { useStoreDispatch, useTask } from '../../hooks';
+import { deleteOwnRule } from '../../redux/thunks/rule-thunks';
 
-export function OwnRuleActions(_props: { rule: Rule }): null {
-  return null;
+interface OwnRuleActionsProps {
+  rule: Rule;
+}
+
+export function OwnRuleActions({
+  rule,
+}: OwnRuleActionsProps): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const task = useTask();
+  const [asking, setAsking] = useState(false);
+  return (
+    <Column gap="medium">
+      <PillButton
+        kind="secondary"
+        label="Edit rule"
+        onPress={() => navigation.navigate('RuleEditor', { ruleId: rule.id })}
+      />
+      <PillButton
+        kind="danger"
+        label="Delete rule"
+        onPress={() => setAsking(true)}
+      />
+      {asking && (
+        <ConfirmSheet
+          title="Delete this rule?"
+          text={`"${rule.name}" and its alerts will be removed. Your stays are kept.`}
+          confirmLabel="Delete"
+          busy={task.busy}
+          error={task.error}
+          onConfirm={() => task.run(() => dispatch(deleteOwnRule(rule.id)))}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Column>
+  );
 }

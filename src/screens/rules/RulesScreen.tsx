@@ -1,10 +1,73 @@
 import React from 'react';
-import { Page } from '../../components';
+import { useNavigation } from '@react-navigation/native';
+import {
+  ErrorLine,
+  FloatingAddButton,
+  Page,
+  Section,
+  Words,
+} from '../../components';
+import { FREE_RULES, canAddRule } from '../../core/rule-form';
+import { isOwnRule, type Rule } from '../../core/rules';
+import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
+import { selectRules } from '../../redux/selectors';
+import { adjustRule } from '../../redux/thunks/rule-thunks';
+import { RuleRow } from './RuleRow';
 
 export function RulesScreen(): React.JSX.Element {
+  const dispatch = useStoreDispatch();
+  const navigation = useNavigation();
+  const task = useTask();
+  const rules = useStoreValue(selectRules);
+  const isPro = useStoreValue(state => state.settings.isPro);
+  const own = rules.filter(isOwnRule);
+
+  const add = (): void =>
+    canAddRule(rules, isPro)
+      ? navigation.navigate('RuleEditor')
+      : navigation.navigate('Upgrade');
+
+  const rowFor = (rule: Rule): React.JSX.Element => (
+    <RuleRow
+      key={rule.id}
+      rule={rule}
+      onOpen={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
+      onSwitch={enabled =>
+        task.run(() => dispatch(adjustRule(rule.id, { enabled })))
+      }
+    />
+  );
+
   return (
-    <Page inTabs title="Rules">
-      {null}
+    <Page
+      inTabs
+      title="Rules"
+      footer={task.error && <ErrorLine message={task.error} />}
+      floating={<FloatingAddButton label="Add a rule" onPress={add} />}
+    >
+      <Section
+        title="Built in"
+        hint="A rule that is off has no card on the Dashboard and sends no alerts."
+      >
+        {rules.filter(rule => !isOwnRule(rule)).map(rowFor)}
+      </Section>
+      <Section
+        title="Your own"
+        hint={
+          own.length === 0
+            ? 'Add a watchlist to stay under 183 days in a country, or a custom limit for a visa or a goal.'
+            : undefined
+        }
+      >
+        {own.map(rowFor)}
+        {!isPro && (
+          <Words variant="caption" tone="dim">
+            {own.length > FREE_RULES
+              ? 'These all keep counting. Adding another needs the upgrade.'
+              : `${own.length} of ${FREE_RULES} free rules used. The upgrade removes the limit.`}
+          </Words>
+        )}
+      </Section>
     </Page>
   );
 }
