@@ -1,11 +1,124 @@
+import {
+  planDocumentAlerts,
+  planRuleAlerts,
+  reviewAlerts,
+  type DeviceState,
+  type RulePlan,
+} from '../../core/alerts';
+import { indexHistory } from '../../core/history';
+import { readDocumentExpiries } from '../../services/vault/document-table';
+import { alertsChanged, ruleSaved } from '../reducers';
 import type { Thunk, Watcher } from '../types';
 
-/** Never rejects, as nobody waits for it. */
-export const reconcileAlerts = (): Thunk => async () => undefined;
+/** About a frame's work on decades of history. */
+const RULES_PER_SLICE = 6;
+
+const letScreenDraw = (): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, 0));
+
+const reconcile = (): Thunk => async (dispatch, getState, services) => {
+  const { alertCourier, alertLog, clock, database, notifier } = services;
+  const allowed = await notifier.isAllowed();
+  dispatch(alertsChanged({ allowed }));
+  if (!getState().session.onboarded) {
+    return;
+  }
+  const [stored, documents, pendingIds] = await Promise.all([
+    alertLog.read(database),
+    readDocumentExpiries(database),
+    notifier.pendingIds(),
+  ]);
+  const { rules, settings, ukAnswers } = getState();
+  const { notifyLimits, notifyDocs, docLeadDays } = settings;
+  const history = indexHistory(getState().stays, getState().session.today);
+  const now = clock.now();
+  const device: DeviceState = {
+    now,
+    today: history.today,
+    allowed,
+    pendingIds: new Set(pendingIds),
+  };
+  const storedFor = reviewAlerts(stored, device);
+
+  const rulePlans: RulePlan[] = [];
+  for (const rule of rules) {
+    const own = storedFor({ sourceType: 'rule', sourceId: rule.id });
+    rulePlans.push(
+      planRuleAlerts(rule, own, { history, ukAnswers, notifyLimits, now }),
+    );
+    if (rulePlans.length % RULES_PER_SLICE === 0) {
+      await letScreenDraw();
+    }
+  }
+  const documentPlans = (notifyDocs ? documents : []).map(document => {
+    const own = storedFor({ sourceType: 'document', sourceId: document.id });
+    return planDocumentAlerts(document, docLeadDays, own, device);
+  });
+
+  // The system comes before the disk, so that a full one silences nothing.
+  const alerts = await alertCourier([...rulePlans, ...documentPlans], device);
+  const changed = rules.flatMap((rule, index) => {
+    const { due, level, levelOnceShown } = rulePlans[index];
+    const shown =
+      due && alerts.some(({ id, state }) => id === due.id && state === 'sent');
+    const lastAlertLevel = shown ? levelOnceShown : level;
+    return lastAlertLevel === rule.lastAlertLevel
+      ? []
+      : [{ ...rule, lastAlertLevel }];
+  });
+  changed.forEach(rule => dispatch(ruleSaved(rule)));
+  await alertLog.write(
+    database,
+    alerts,
+    getState().rules,
+    changed.map(rule => rule.id),
+  );
+};
+
+/** Never rejects, as nobody waits for it: the next one makes up for a failure. */
+export const reconcileAlerts =
+  (): Thunk =>
+  async (dispatch, getState, { inTurn }) => {
+    if (getState().alerts.queued) {
+      return;
+    }
+    dispatch(alertsChanged({ queued: true }));
+    await inTurn(async () => {
+      await letScreenDraw();
+      dispatch(alertsChanged({ queued: false }));
+      await dispatch(reconcile());
+    }).catch(() => undefined);
+  };
 
 /** Runs inside the turn of "Delete all data", after the rows are gone. */
-export const eraseAlerts = (): Thunk => async () => undefined;
+export const eraseAlerts =
+  (): Thunk =>
+  (_dispatch, _getState, { alertLog, notifier }) => {
+    alertLog.forget();
+    return notifier.clear();
+  };
 
-export const askForAlertPermission = (): Thunk => async () => undefined;
+export const askForAlertPermission =
+  (): Thunk =>
+  async (dispatch, _getState, { notifier }) => {
+    await notifier.ask();
+    await dispatch(reconcileAlerts());
+  };
 
-export const watchAlerts = (): Watcher => () => () => undefined;
+export const turnAlertsOn =
+  (): Thunk =>
+  async (dispatch, _getState, { notifier }) => {
+    await notifier.askOrOpenSettings();
+    await dispatch(reconcileAlerts());
+  };
+
+export const watchAlerts =
+  (): Watcher =>
+  (dispatch, _getState, { lifecycle, notifier }) => {
+    const stops = [
+      lifecycle.onForeground(() => dispatch(reconcileAlerts())),
+      notifier.watchTaps(tapped => dispatch(alertsChanged({ tapped }))),
+    ];
+    dispatch(reconcileAlerts());
+    return () => stops.forEach(stop => stop());
+  };

@@ -1,0 +1,105 @@
+// Puts a phone's notification centre under Notifee's own JavaScript.
+const { DeviceEventEmitter, NativeModules } = require('react-native');
+
+const IOS_PENDING_LIMIT = 64;
+const STATUS = { unasked: -1, denied: 0, granted: 1 };
+const PRESS = 1;
+
+let phone;
+
+function reset() {
+  phone = {
+    permission: 'granted',
+    answer: 'granted',
+    channelBlocked: false,
+    /** Android's inexact alarms can be late. */
+    lateByMs: 0,
+    launchedBy: null,
+    pending: [],
+    delivered: [],
+  };
+}
+
+function present(notification, at) {
+  if (phone.permission === 'granted' && !phone.channelBlocked) {
+    phone.delivered.push({ ...notification, at });
+  }
+}
+
+/** Lets time catch up, as the system does while the app is closed. */
+function current() {
+  while (phone.pending[0]?.at + phone.lateByMs <= Date.now()) {
+    const notification = phone.pending.shift();
+    present(notification, notification.at);
+  }
+  return phone;
+}
+
+function unschedule(id) {
+  phone.pending = current().pending.filter(other => other.id !== id);
+}
+
+const settings = async () => ({
+  authorizationStatus: STATUS[phone.permission],
+});
+
+const native = {
+  addListener() {},
+  removeListeners() {},
+  ANDROID_API_LEVEL: 34,
+  getNotificationSettings: settings,
+  requestPermission() {
+    if (current().permission === 'unasked') {
+      phone.permission = phone.answer;
+    }
+    return settings();
+  },
+  createChannel: async () => undefined,
+  isChannelBlocked: async () => phone.channelBlocked,
+  openNotificationSettings: async () => undefined,
+  displayNotification: async notification => {
+    current();
+    present(notification, Date.now());
+  },
+  async createTriggerNotification(notification, trigger) {
+    unschedule(notification.id);
+    phone.pending = [
+      ...phone.pending,
+      { ...notification, trigger, at: trigger.timestamp },
+    ]
+      .sort((a, b) => a.at - b.at)
+      .slice(0, IOS_PENDING_LIMIT);
+  },
+  getTriggerNotificationIds: async () => current().pending.map(({ id }) => id),
+  cancelTriggerNotification: async id => unschedule(id),
+  async cancelAllNotifications() {
+    Object.assign(phone, { pending: [], delivered: [] });
+  },
+  // Android's one call for both of the above.
+  cancelAllNotificationsWithIds: async ids => ids.forEach(unschedule),
+  async getInitialNotification() {
+    const notification = phone.launchedBy;
+    phone.launchedBy = null;
+    return notification && { notification };
+  },
+};
+
+reset();
+NativeModules.NotifeeApiModule = native;
+
+module.exports = {
+  ...jest.requireActual('@notifee/react-native'),
+  __esModule: true,
+  __native: native,
+  __reset: reset,
+  __set: changes => Object.assign(current(), changes),
+  /** Soonest first: { id, title, body, data, at }. */
+  __pending: () => [...current().pending],
+  /** All that was shown, in order, also while the app was closed. */
+  __delivered: () => [...current().delivered],
+  __tap: notification =>
+    DeviceEventEmitter.emit('app.notifee.notification-event', {
+      type: PRESS,
+      detail: { notification },
+    }),
+};

@@ -1,0 +1,43 @@
+import type { Day } from '../calendar';
+import type { AlertSource, ScheduledAlert } from './alert';
+
+export interface DeviceState {
+  readonly now: number;
+  readonly today: Day;
+  readonly allowed: boolean;
+  readonly pendingIds: ReadonlySet<string>;
+}
+
+export interface ReviewedAlert extends ScheduledAlert {
+  /** True where this review found that the system has shown it. */
+  readonly justSent: boolean;
+}
+
+/**
+ * The time alone does not tell: Android's alarms can run late, and iOS moves
+ * 09:00 with the time zone. In doubt an alert counts as not sent.
+ */
+function hasFired(alert: ScheduledAlert, device: DeviceState): boolean {
+  return (
+    alert.state === 'pending' &&
+    device.allowed &&
+    !device.pendingIds.has(alert.id) &&
+    (alert.fireAt <= device.now || alert.day <= device.today)
+  );
+}
+
+/** Finds what became of the stored alerts. Gives a source's, earliest first. */
+export function reviewAlerts(
+  stored: readonly ScheduledAlert[],
+  device: DeviceState,
+): (source: AlertSource) => ReviewedAlert[] {
+  const keyOf = (source: AlertSource): string =>
+    `${source.sourceType}:${source.sourceId}`;
+  const bySource: Record<string, ReviewedAlert[]> = {};
+  for (const alert of [...stored].sort((a, b) => a.day - b.day)) {
+    const justSent = hasFired(alert, device);
+    const state = justSent ? 'sent' : alert.state;
+    (bySource[keyOf(alert)] ??= []).push({ ...alert, state, justSent });
+  }
+  return source => bySource[keyOf(source)] ?? [];
+}

@@ -1,0 +1,5 @@
+export * from './alert';
+export * from './delivery';
+export * from './document-alerts';
+export * from './lead-days';
+export * from './rule-alerts';

@@ -1,0 +1,135 @@
+import { Linking, PermissionsAndroid, Platform } from 'react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidStyle,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type Notification,
+} from '@notifee/react-native';
+import type { AlertSource, PlannedAlert } from '../../core/alerts';
+import type { Notifier } from './notifier';
+
+const CHANNEL = {
+  id: 'alerts',
+  name: 'Day limits and documents',
+  importance: AndroidImportance.HIGH,
+  sound: 'default',
+};
+
+const FIRST_ANDROID_THAT_ASKS = 33;
+
+async function notificationOf(alert: PlannedAlert): Promise<Notification> {
+  const { id, title, body, sourceType, sourceId } = alert;
+  await notifee.createChannel(CHANNEL);
+  return {
+    id,
+    title,
+    body,
+    data: { sourceType, sourceId },
+    android: {
+      channelId: CHANNEL.id,
+      smallIcon: 'ic_stat_days',
+      showTimestamp: true,
+      style: { type: AndroidStyle.BIGTEXT, text: body },
+      // Without it, a tap does not open the app.
+      pressAction: { id: 'default' },
+    },
+    ios: { sound: 'default' },
+  };
+}
+
+// A tap can arrive before the screens are there to act on it.
+let heldTap: AlertSource | null = null;
+let tapListener: ((source: AlertSource) => void) | null = null;
+
+function reportTap(notification: Notification | undefined): void {
+  const { sourceType, sourceId } = notification?.data ?? {};
+  if (sourceType === 'rule' || sourceType === 'document') {
+    heldTap = { sourceType, sourceId: String(sourceId) };
+  }
+  if (heldTap && tapListener) {
+    tapListener(heldTap);
+    heldTap = null;
+  }
+}
+
+export async function noteAlertEvent({ type, detail }: Event): Promise<void> {
+  if (type === EventType.PRESS) {
+    reportTap(detail.notification);
+  }
+}
+
+notifee.onForegroundEvent(noteAlertEvent);
+
+async function authorization(): Promise<AuthorizationStatus> {
+  return (await notifee.getNotificationSettings()).authorizationStatus;
+}
+
+/** Notifee reports "denied" on Android also before the first question. */
+async function askOrOpenAndroidSettings(): Promise<void> {
+  const answer =
+    Number(Platform.Version) >= FIRST_ANDROID_THAT_ASKS
+      ? await PermissionsAndroid.request(
+          'android.permission.POST_NOTIFICATIONS',
+        )
+      : null;
+  if (answer !== 'denied' && !(await notifier.isAllowed())) {
+    await notifee.openNotificationSettings();
+  }
+}
+
+export const notifier: Notifier = {
+  isAllowed: async () =>
+    (await authorization()) >= AuthorizationStatus.AUTHORIZED &&
+    !(await notifee.isChannelBlocked(CHANNEL.id)),
+
+  async ask() {
+    await notifee.requestPermission();
+  },
+
+  async askOrOpenSettings() {
+    if (Platform.OS === 'android') {
+      await askOrOpenAndroidSettings();
+    } else if ((await authorization()) === AuthorizationStatus.NOT_DETERMINED) {
+      await notifier.ask();
+    } else {
+      await Linking.openSettings();
+    }
+  },
+
+  pendingIds: () => notifee.getTriggerNotificationIds(),
+
+  async show(alert) {
+    await notifee.displayNotification(await notificationOf(alert));
+  },
+
+  async schedule(alert, timestamp) {
+    await notifee.createTriggerNotification(await notificationOf(alert), {
+      type: TriggerType.TIMESTAMP,
+      timestamp,
+      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+    });
+  },
+
+  unschedule: id => notifee.cancelTriggerNotification(id),
+
+  clear: () => notifee.cancelAllNotifications(),
+
+  watchTaps(listener) {
+    tapListener = listener;
+    reportTap(undefined);
+    // iOS reports the launching tap as an event.
+    if (Platform.OS === 'android') {
+      notifee.getInitialNotification().then(
+        initial => reportTap(initial?.notification),
+        () => undefined,
+      );
+    }
+    return () => {
+      tapListener = null;
+    };
+  },
+};
