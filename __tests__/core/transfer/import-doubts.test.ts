@@ -49,6 +49,18 @@ describe('questions', () => {
     ]);
   });
 
+  test.each([
+    `${HEAD}\nFR,26-03-01,`,
+    `${HEAD}\nFR,26-03-01,26-04-01`,
+    `${HEAD}\nFR,26/03/01,26/03/30`,
+  ])('%j may start with the year', text => {
+    expect(labelsOf(questionOf(text))[0]).toBe('Year first: 1 Mar 2026');
+  });
+
+  test('a worked-out date does not stand in for an empty departure', () => {
+    questionOf(`${HEAD},Window start\nFR,2026-03-01,,2025-09-03`);
+  });
+
   test('no country column, and then the order', () => {
     const text = 'From,To\n01/03/2026,02/03/2026';
     expect(questionOf(text).takesCountry).toBe(true);

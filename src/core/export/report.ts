@@ -25,7 +25,7 @@ p { margin: 4pt 0; }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; }
 thead { display: table-header-group; }
 tr, section { break-inside: avoid; }
-th, td { padding: 3pt 5pt; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
+th, td { box-sizing: border-box; padding: 3pt 5pt; text-align: left; vertical-align: top; overflow-wrap: anywhere; }
 th { border-bottom: 1pt solid #000; }
 td { border-bottom: 0.5pt solid #ccc; }
 .figure { text-align: right; }
@@ -84,7 +84,7 @@ export function reportOf(extract: Extract): string {
 <table><thead><tr><th>Country</th><th class="figure" style="width:16%">Days spent</th><th class="figure" style="width:16%">Days planned</th></tr></thead>
 <tbody>${countryRows.join('\n')}</tbody></table>
 <h2>Stays</h2>
-<table><thead><tr><th style="width:20%">Country</th><th style="width:14%">Arrival</th><th style="width:14%">Departure</th><th class="figure" style="width:8%">Spent</th><th class="figure" style="width:10%">Planned</th><th class="note">Exemption and note</th></tr></thead>
+<table><thead><tr><th style="width:18%">Country</th><th style="width:14%">Arrival</th><th style="width:14%">Departure</th><th class="figure" style="width:8%">Spent</th><th class="figure" style="width:10%">Planned</th><th class="note">Exemption and note</th></tr></thead>
 <tbody>${extract.rows.map(stayRow).join('\n')}</tbody></table>
 <section><h2>Disclaimer</h2>${disclaimer.join('\n')}</section>
 </body></html>`;

@@ -4,7 +4,8 @@ import type { Layout } from './row-reader';
 import { headingScore } from './table';
 
 const TOTAL = /^(?:grand |sub ?)?(?:totals?|sum|summe|gesamt)\b/i;
-const DECORATION = /^(?:[-=:_*]+|\(\D*\)|[dmy]+[-/.][dmy]+[-/.][dmy]+)$/i;
+const DECORATION =
+  /^(?:[-=:_*]+|\(\D*\)|[dmy]+[-/.][dmy]+[-/.][dmy]+|date|time)$/i;
 const DATE_IN_TEXT =
   /\d\d?[-/.]\d\d?[-/.]\d\d|\d\d? ?[a-z]{3,9},? ?\d\d|[a-z]{3} \d\d?,? \d{4}/gi;
 const MAX_ASIDE_LENGTH = 1000;

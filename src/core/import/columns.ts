@@ -55,7 +55,7 @@ function dateCandidates({ columns }: Table): Column[] {
       column.samples.every(cell => meansStillThere(cell) || /\d/.test(cell)),
   );
   const namedAndDated = named.filter(column => dated.includes(column));
-  if (namedAndDated.length >= 2) {
+  if (new Set(namedAndDated.map(column => column.role)).size >= 2) {
     return namedAndDated;
   }
   const all = [...dated, ...undated].sort((a, b) => a.index - b.index);

@@ -45,6 +45,18 @@ function totalDays(rows: readonly DatedRow[], order: DateOrder): number {
   return spansIn(rows, order).reduce((sum, span) => sum + Math.abs(span), 0);
 }
 
+/**
+ * Read day first, 26-03-01 to 26-03-30 is a stay of 29 years. Where the lengths
+ * tell nothing, only dashes raise the doubt: few write 26/03/01 for 1 March.
+ */
+function yearMayLead(rows: readonly DatedRow[], { text }: Example): boolean {
+  const yearFirst = totalDays(rows, 'yearFirst');
+  const dayFirst = totalDays(rows, 'dayFirst');
+  return /^\d\d-\d\d-\d\d\b/.test(text)
+    ? yearFirst <= dayFirst + rows.length
+    : yearFirst < dayFirst / 12;
+}
+
 function orderInHeadings(columns: ColumnPair): DateOrder | null {
   const headings = columns.map(column => column.heading).join(' ');
   const dayFirst = /\b(?:dd?|tt|jj)\Wmm?\W[yja]{2}/i.test(headings);
@@ -88,12 +100,11 @@ export function findDateOrder(
   const onlyIn = (order: DateOrder, other: DateOrder): Example | null =>
     example(date => date[order] !== null && date[other] === null);
 
-  // 26-03-01 to 26-03-30 also reads, day first, as a stay of 29 years.
   const yearLed = example(date => date.yearFirst !== date.dayFirst);
   if (
     yearLed &&
     !example(date => date.yearFirst === null) &&
-    totalDays(rows, 'yearFirst') < totalDays(rows, 'dayFirst') / 12
+    yearMayLead(rows, yearLed)
   ) {
     return ask(
       `Does ${cited(yearLed)} start with the year, the month or the day?`,

@@ -19,7 +19,7 @@ export type Role =
 
 // The first role with a word in the heading wins.
 const WORDS: readonly (readonly [Role, string])[] = [
-  ['exemption', 'exemption'],
+  ['exemption', '^exemption$'],
   [
     'note',
     'notes? comments? remarks? description details memo notiz(en)? bemerkung(en)? commentaires? notas?',

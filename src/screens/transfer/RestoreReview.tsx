@@ -98,7 +98,7 @@ export function RestoreReview({
         <Notice
           tone="warning"
           title={`${counted(lost, 'stay')} on this phone will be lost`}
-          text="The backup does not have them as they are now. To keep a copy, go back and make a backup first."
+          text="Whatever you added or changed since the backup is replaced. To keep a copy, go back and make a backup first."
         />
       )}
       <Contents
