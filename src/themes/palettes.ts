@@ -1,3 +1,7 @@
+import type { Tone } from '../core/wording';
+
+export type { Tone };
+
 export interface Palette {
   readonly background: string;
   readonly text: string;
@@ -105,8 +109,6 @@ export const LIGHT_PALETTE: Palette = {
     '#5A6675',
   ],
 };
-
-export type Tone = 'plain' | 'dim' | 'ok' | 'warning' | 'danger';
 
 const TONE_ROLES = {
   plain: 'text',

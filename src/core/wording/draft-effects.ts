@@ -1,0 +1,85 @@
+import { counted, formatDay } from '../calendar';
+import { countryInSentence } from '../countries';
+import type { DraftEffect, OpenStayDeadline } from '../figures';
+import { breaksOn, daysLeftCaption, statusLine, unitOf } from './limits';
+import { line, linesOf, type Line } from './line';
+import { obstacleOf, purposeOf } from './safe-until';
+import { tripName } from './stays';
+
+function readingLine(effect: DraftEffect): Line {
+  const { rule, day, used, daysLeft } = effect;
+  const count =
+    rule.kind === 'us_spt'
+      ? `a weighted total of ${counted(used, 'whole day')}`
+      : `${counted(used, unitOf(rule))} used`;
+  const left =
+    daysLeft > 0
+      ? `${daysLeft} ${daysLeftCaption(rule, daysLeft)}`
+      : statusLine(rule, effect).text.toLowerCase();
+  return line(`By ${formatDay(day)}: ${count}, ${left}.`);
+}
+
+function lastSafeLine({
+  rule,
+  lastSafe: { departure, limit },
+}: DraftEffect): Line {
+  if (departure === null) {
+    return line(`No departure date works: ${obstacleOf(limit)}.`);
+  }
+  if (limit.kind === 'horizon') {
+    return line('This rule sets no departure date within 12 months.', 'dim');
+  }
+  const label =
+    rule.kind === 'uk_srt' ? 'Last departure' : 'Last safe departure';
+  return line(`${label}: ${formatDay(departure)}, ${purposeOf(rule, limit)}.`);
+}
+
+function openStayLine({ stay, departure, limit }: OpenStayDeadline): Line {
+  const where = countryInSentence(stay.countryCode);
+  const when = departure === null ? 'today' : `by ${formatDay(departure)}`;
+  const assumption = `These figures assume that you leave ${where} today.`;
+  return limit.kind === 'horizon'
+    ? line(`${assumption} You can stay there until this trip begins.`, 'dim')
+    : line(
+        `${assumption} To keep your plans, that stay must end ${when}.`,
+        'warning',
+      );
+}
+
+export function breaksRule(effect: DraftEffect): boolean {
+  return effect.breaksOn !== null || effect.breaksTrip !== null;
+}
+
+/** What the stay being entered does to one rule. */
+export function effectLines(
+  effect: DraftEffect,
+  ukOverseasThreshold: number,
+): Line[] {
+  const { rule, breaksTrip, openStayDeadline } = effect;
+  return linesOf(
+    effect.breaksOn !== null &&
+      line(`This stay ${breaksOn(rule, { day: effect.breaksOn })}.`, 'danger'),
+    breaksTrip &&
+      line(
+        breaksTrip.alreadyBroken
+          ? `It adds to ${tripName(
+              breaksTrip.stay,
+            )}, which is already over the limit.`
+          : `It breaks ${tripName(breaksTrip.stay)}, which then ${breaksOn(
+              rule,
+              breaksTrip,
+            )}.`,
+        'danger',
+      ),
+    readingLine(effect),
+    rule.kind === 'uk_srt' &&
+      effect.breaksOn === null &&
+      effect.used >= ukOverseasThreshold &&
+      line(
+        `That is not under the overseas threshold of ${ukOverseasThreshold}, so residence depends on your ties.`,
+        'warning',
+      ),
+    lastSafeLine(effect),
+    openStayDeadline && openStayLine(openStayDeadline),
+  );
+}

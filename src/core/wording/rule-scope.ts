@@ -1,0 +1,46 @@
+import type { RuleKind } from '../rules';
+
+export interface RuleScope {
+  readonly counts: string;
+  readonly notAssessed: string;
+  readonly source: string;
+}
+
+const EVERY_DATE =
+  'Each date with a stay in one of the countries, arrival and departure included, once. Exemptions on a stay are ignored.';
+
+export const RULE_SCOPES: Readonly<Record<RuleKind, RuleScope>> = {
+  schengen: {
+    counts:
+      'Each date in a Schengen country, arrival and departure included, in the 180 days that end on the date in question. Day 90 is lawful. Monaco, San Marino, the Vatican and, from 15 July 2026, Gibraltar are counted to be cautious. Cyprus and Ireland are not counted, nor days under a residence permit or long-stay visa of the country that you are in.',
+    notAssessed:
+      'Whether you need a visa, a shorter limit printed on yours, bilateral visa waivers, and the rights of family members of EU citizens. Citizens of the EU, the EEA and Switzerland are outside the rule.',
+    source: 'Regulation (EU) 2016/399, the Schengen Borders Code, article 6.',
+  },
+  us_spt: {
+    counts:
+      'Any part of a day in the 50 states or Washington, DC. This year counts in full, last year for a third and the year before for a sixth. Puerto Rico and the other territories do not count, nor stays that you mark as excluded.',
+    notAssessed:
+      'Tax treaties, state taxes, and whether your days really qualify as excluded. The test settles nothing for US citizens or green card holders. If you meet it with under 183 days in the year itself, the closer connection exception (Form 8840) may still apply.',
+    source: '26 USC 7701(b)(3), and 26 CFR 301.7701(b)-1.',
+  },
+  uk_srt: {
+    counts:
+      'Midnights in the UK from 6 April to 5 April, so the date that you leave is not counted. The Isle of Man, Jersey, Guernsey and Gibraltar are not the UK. Transit nights are left out, and up to 60 exceptional ones.',
+    notAssessed:
+      'The other automatic tests (full-time work abroad, full-time work in the UK, and having your only home in the UK), which ties you have, split years and tax treaties. You can be resident on far fewer than 183 days.',
+    source: 'Finance Act 2013, Schedule 45.',
+  },
+  watchlist: {
+    counts: `${EVERY_DATE} The day that reaches the limit breaks it, since some countries treat day 183 itself as residence.`,
+    notAssessed:
+      "The country's own way of counting, and its other tests of residence, such as a home, family or work there.",
+    source: 'Your own rule.',
+  },
+  custom: {
+    counts: `${EVERY_DATE} The day after the limit breaks it.`,
+    notAssessed:
+      'Any other condition of the visa or the goal that this rule stands for.',
+    source: 'Your own rule.',
+  },
+};

@@ -1,0 +1,93 @@
+import {
+  counted,
+  formatDay,
+  formatRange,
+  lengthOf,
+  type Day,
+} from '../calendar';
+import { countryInSentence, countryName } from '../countries';
+import {
+  datesOf,
+  type Exemption,
+  type Offer,
+  type Stay,
+  type StayDates,
+  type StayDraft,
+} from '../stays';
+
+export const EXEMPTION_WORDS: Readonly<
+  Record<Exemption, { label: string; hint: string }>
+> = {
+  permit: {
+    label: 'Residence permit or D visa',
+    hint: 'Issued by this country, for a long stay. These days are left out of the Schengen count.',
+  },
+  us_excluded: {
+    label: 'Excluded US days',
+    hint: 'Transit under 24 hours, commuter, crew, a medical condition, or an exempt student, teacher or diplomat. Left out of the US test.',
+  },
+  uk_transit: {
+    label: 'UK transit',
+    hint: 'One night, only passing through as a passenger. That midnight is left out.',
+  },
+  uk_exceptional: {
+    label: 'Exceptional circumstances',
+    hint: 'Kept in the UK by events beyond your control. Up to 60 midnights a tax year are left out.',
+  },
+};
+
+export function stayDates({ arrival, departure }: StayDates): string {
+  return departure === null
+    ? `from ${formatDay(arrival)}, no departure yet`
+    : formatRange({ from: arrival, to: departure });
+}
+
+export function stayLength(stay: StayDraft, today: Day): string {
+  const days = counted(lengthOf(datesOf(stay, today)), 'day');
+  return stay.departure === null && stay.arrival <= today
+    ? `${days} so far`
+    : days;
+}
+
+/** "your Spain trip (1 Feb to 15 Mar 2027)" */
+export function tripName(stay: StayDraft): string {
+  return `your ${countryName(stay.countryCode)} trip (${stayDates(stay)})`;
+}
+
+export function conflictTitle(neighbour: Stay): string {
+  const where = countryInSentence(neighbour.countryCode);
+  return neighbour.departure === null
+    ? `Your stay in ${where} is still open, since ${formatDay(
+        neighbour.arrival,
+      )}`
+    : `Overlaps your stay in ${where}, ${stayDates(neighbour)}`;
+}
+
+/** An offer's name, and the dates that it leaves the neighbour with. */
+export function offerWords(
+  { kind, remains }: Offer,
+  neighbour: Stay,
+): { label: string; hint: string } {
+  const name = countryName(neighbour.countryCode);
+  const label = {
+    trim: `Trim the ${name} stay`,
+    split:
+      neighbour.departure === null
+        ? `I came back to ${countryInSentence(neighbour.countryCode)}`
+        : `Split the ${name} stay`,
+    replace: `Replace the ${name} stay`,
+    close: `Close the ${name} stay`,
+  }[kind];
+  const pieces = remains.map(dates =>
+    dates.departure === null
+      ? `${formatDay(dates.arrival)} onwards`
+      : stayDates(dates),
+  );
+  return {
+    label,
+    hint:
+      pieces.length === 0
+        ? 'It will be deleted.'
+        : `It becomes ${pieces.join(', and ')}.`,
+  };
+}
