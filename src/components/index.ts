@@ -1,4 +1,5 @@
 export * from './ui-buttons';
+export * from './ui-calendars';
 export * from './ui-cards';
 export * from './ui-errors';
 export * from './ui-fields';

@@ -7,6 +7,8 @@ import {
 
 export interface LeaveGuard {
   readonly asking: boolean;
+  /** True while the screen slides away, when Save must not act again. */
+  readonly left: boolean;
   discard(): void;
   keepEditing(): void;
   /** Goes back without asking, after a save or a delete. */
@@ -17,6 +19,7 @@ export interface LeaveGuard {
 export function useLeaveGuard(unsaved: boolean): LeaveGuard {
   const navigation = useNavigation();
   const leaving = useRef(false);
+  const [left, setLeft] = useState(false);
   const [held, setHeld] = useState<NavigationAction | null>(null);
 
   usePreventRemove(unsaved, ({ data }) =>
@@ -25,6 +28,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
 
   return {
     asking: held !== null,
+    left,
     discard() {
       setHeld(null);
       if (held) {
@@ -35,6 +39,7 @@ export function useLeaveGuard(unsaved: boolean): LeaveGuard {
     leave() {
       if (!leaving.current) {
         leaving.current = true;
+        setLeft(true);
         navigation.goBack();
       }
     },

@@ -1,9 +1,8 @@
-import React, { useMemo } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import React, { useEffect, useMemo } from 'react';
+import { Appearance, StatusBar, useColorScheme } from 'react-native';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useStoreValue } from '../hooks';
 import { AlertsHost } from '../screens/alerts/AlertsHost';
-import { VaultOverlay } from '../screens/vault/VaultOverlay';
 import { hideSplash } from '../services/splash/splash-service';
 import { DARK_PALETTE, LIGHT_PALETTE, PaletteContext } from '../themes';
 import { Routes } from './Routes';
@@ -13,6 +12,10 @@ export function ThemedNavigation(): React.JSX.Element {
   const system = useColorScheme();
   const dark = (choice === 'system' ? system : choice) !== 'light';
   const palette = dark ? DARK_PALETTE : LIGHT_PALETTE;
+  // The system's pickers and keyboard follow this. A browser has no such call.
+  useEffect(() => {
+    Appearance.setColorScheme?.(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -31,7 +34,6 @@ export function ThemedNavigation(): React.JSX.Element {
       >
         <Routes />
         <AlertsHost />
-        <VaultOverlay />
       </NavigationContainer>
     </PaletteContext>
   );

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import {
   formatDayInFull,
   isoOf,
@@ -9,6 +9,8 @@ import {
 import { GlyphButton } from '../ui-buttons';
 import { CalendarButton } from './CalendarButton';
 import { TextField, type TextFieldProps } from './TextField';
+
+const PLACEHOLDER = 'YYYY-MM-DD';
 
 interface DateFieldProps
   extends Pick<
@@ -25,19 +27,30 @@ export function DateField({
   around,
   clearable,
   hint,
+  error,
+  onBlur,
   onChange,
   ...field
 }: DateFieldProps): React.JSX.Element {
   const day = parseTypedDate(field.value);
   const name = field.label.toLowerCase();
+  const [typing, setTyping] = useState(false);
+  const halfTyped =
+    typing && day === null && field.value.length < PLACEHOLDER.length;
   return (
     <TextField
       {...field}
+      error={halfTyped ? null : error}
+      onBlur={() => {
+        setTyping(false);
+        onBlur?.();
+      }}
       hint={day === null ? hint : formatDayInFull(day)}
-      placeholder="YYYY-MM-DD"
+      placeholder={PLACEHOLDER}
       inputMode="numeric"
       autoComplete="off"
       selectTextOnFocus
+      onKeyPress={() => setTyping(true)}
       onChange={text =>
         onChange(
           text.startsWith(field.value) || /^\d{8}$/.test(text)

@@ -1,10 +1,13 @@
 import React from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FLOATING_BUTTON_CLEARANCE, SPACE, themedStyles } from '../../themes';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
-interface PageProps extends Partial<TitleBarProps> {
+// On Android, MainActivity already shrinks the app above the keyboard.
+const KEYBOARD_BEHAVIOUR = Platform.OS === 'ios' ? 'padding' : undefined;
+
+export interface PageProps extends Partial<TitleBarProps> {
   children: React.ReactNode;
   /** The tab bar already keeps clear of the home bar. */
   inTabs?: boolean;
@@ -32,7 +35,7 @@ export function Page({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView behavior={KEYBOARD_BEHAVIOUR} style={styles.page}>
       <View
         style={[
           styles.fill,

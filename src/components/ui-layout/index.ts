@@ -1,4 +1,6 @@
 export * from './Column';
+export * from './ListGap';
+export * from './ListPage';
 export * from './Page';
 export * from './Row';
 export * from './Section';

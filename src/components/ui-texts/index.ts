@@ -1,3 +1,4 @@
 export * from './ErrorLine';
 export * from './Heading';
+export * from './Lines';
 export * from './Words';

@@ -14,6 +14,7 @@ const UPSERT = upsertSql('stays', [
   'updated_at',
 ]);
 
+/** In the order of compareStays. */
 export function readStays(database: Database): Promise<Stay[]> {
   return database.read<Stay>(
     `SELECT id, country_code AS countryCode,
@@ -21,7 +22,7 @@ export function readStays(database: Database): Promise<Stay[]> {
       'departure',
     )} AS departure,
       exemption, note, created_at AS createdAt, updated_at AS updatedAt
-    FROM stays ORDER BY 3, 4 NULLS LAST, id`,
+    FROM stays ORDER BY 3, 4 NULLS LAST, created_at, id`,
   );
 }
 

@@ -1,0 +1,7 @@
+export * from './DayCell';
+export * from './Legend';
+export * from './MonthGrid';
+export * from './MonthJumpSheet';
+export * from './MonthSwitcher';
+export * from './PeriodSwitcher';
+export * from './YearSwitcher';

@@ -1,0 +1,106 @@
+import React from 'react';
+import { View } from 'react-native';
+import { cardSentence, type CardWords } from '../../core/wording';
+import { RADIUS, SPACE, themedStyles } from '../../themes';
+import { Tappable } from '../ui-buttons';
+import { Column, Row } from '../ui-layout';
+import { Lines, Words } from '../ui-texts';
+import { Badge } from './Badge';
+import { Meter } from './Meter';
+
+interface RuleCardProps {
+  words: CardWords;
+  onPress?: () => void;
+  /** Controls of their own, under the figures. */
+  children?: React.ReactNode;
+}
+
+export function RuleCard({
+  words,
+  onPress,
+  children,
+}: RuleCardProps): React.JSX.Element {
+  const styles = useStyles();
+  const { name, period, status, deadline, daysLeft, share, figures, lines } =
+    words;
+  const body = (
+    <>
+      <Row wrap spread top gap="tight">
+        <Column gap="none" style={styles.title}>
+          <Words variant="title">{name}</Words>
+          <Words variant="caption" tone="dim">
+            {period}
+          </Words>
+        </Column>
+        <Badge label={status.text} tone={status.tone} />
+      </Row>
+      {deadline && (
+        <Column gap="none">
+          <Words variant="figure" strong tone={deadline.tone}>
+            {deadline.headline}
+          </Words>
+          <Words>{deadline.reason}</Words>
+        </Column>
+      )}
+      <Column gap="tight">
+        <Words variant="row">
+          <Words
+            variant={deadline ? 'title' : 'welcome'}
+            strong
+            tone={status.tone}
+          >
+            {daysLeft.value}
+          </Words>{' '}
+          {daysLeft.label}
+        </Words>
+        <Meter share={share} tone={status.tone} />
+      </Column>
+      <Row wrap top>
+        {figures.map(({ label, value }) => (
+          <Column key={label} gap="none" style={styles.figure}>
+            <Words variant="caption" tone="dim">
+              {label}
+            </Words>
+            <Words variant="row">{value}</Words>
+          </Column>
+        ))}
+      </Row>
+      <Lines lines={lines} />
+    </>
+  );
+  return (
+    <View style={styles.card}>
+      {onPress ? (
+        <Tappable
+          aria-label={cardSentence(words)}
+          onPress={() => onPress()}
+          style={styles.body}
+        >
+          {body}
+        </Tappable>
+      ) : (
+        <View accessible style={styles.body}>
+          {body}
+        </View>
+      )}
+      {children ? <View style={styles.actions}>{children}</View> : null}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    borderRadius: RADIUS.card,
+    overflow: 'hidden',
+    backgroundColor: palette.summaryCard,
+  },
+  body: { gap: SPACE.medium, padding: SPACE.gutter },
+  title: { flexShrink: 1 },
+  figure: { flexGrow: 1, minWidth: 76 },
+  actions: {
+    marginHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.tight,
+    borderTopWidth: 1,
+    borderColor: palette.divider,
+  },
+}));

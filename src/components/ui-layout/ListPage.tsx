@@ -1,0 +1,42 @@
+import React from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { FLOATING_BUTTON_CLEARANCE, SPACE } from '../../themes';
+import { Column } from './Column';
+import { ListGap } from './ListGap';
+import { Page, type PageProps } from './Page';
+
+interface ListPageProps<Item> extends Omit<PageProps, 'fixed' | 'children'> {
+  /** Scrolls with the list, above its first item. */
+  children: React.ReactNode;
+  list: FlatListProps<Item>;
+}
+
+/** A page whose body is a virtualised list. */
+export function ListPage<Item>({
+  children,
+  list,
+  ...page
+}: ListPageProps<Item>): React.JSX.Element {
+  return (
+    <Page fixed {...page}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        windowSize={5}
+        ItemSeparatorComponent={ListGap}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={<Column gap="medium">{children}</Column>}
+        contentContainerStyle={[
+          styles.content,
+          !!page.floating && styles.aboveFloating,
+        ]}
+        {...list}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACE.gutter, paddingTop: SPACE.small },
+  header: { marginBottom: SPACE.medium },
+  aboveFloating: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+});

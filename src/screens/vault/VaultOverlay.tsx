@@ -1,3 +1,0 @@
-export function VaultOverlay(): null {
-  return null;
-}
