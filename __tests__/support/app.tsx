@@ -123,6 +123,12 @@ export function rows(sql) {
   return sqlite().prepare(sql).all();
 }
 
+export function storedStays() {
+  return rows(
+    'SELECT country_code, arrival, departure FROM stays ORDER BY arrival, departure NULLS LAST',
+  ).map(Object.values);
+}
+
 /**
  * Makes SQLite itself report a full disk on any write to the table: the file
  * may not grow, and a trigger asks for more room than is left in it.

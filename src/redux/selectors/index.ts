@@ -1,1 +1,2 @@
 export * from './record-selectors';
+export * from './figure-selectors';

@@ -1,10 +1,87 @@
-import React from 'react';
-import { Page } from '../../components';
+import React, { memo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  EmptyState,
+  FloatingAddButton,
+  LinkButton,
+  ListPage,
+  Panel,
+  PillButton,
+  Words,
+} from '../../components';
+import type { Rule } from '../../core/rules';
+import { useStoreValue } from '../../hooks';
+import { selectActiveRules, selectRuleSummary } from '../../redux/selectors';
+import { AlertsOffBanner } from '../alerts/AlertsOffBanner';
+import { EstimateLink } from '../legal/EstimateLink';
+import { SummaryCard } from '../rule-detail/SummaryCard';
+import { PriorResidencePrompt } from './PriorResidencePrompt';
+import { UnsettledTripPrompt } from './UnsettledTripPrompt';
+import { Whereabouts } from './Whereabouts';
+
+const LiveCard = memo(function LiveCardView({ rule }: { rule: Rule }) {
+  const navigation = useNavigation();
+  const summary = useStoreValue(state => selectRuleSummary(state, rule));
+  return (
+    <SummaryCard
+      summary={summary}
+      onPress={() => navigation.navigate('RuleDetail', { ruleId: rule.id })}
+    />
+  );
+});
+
+const renderCard = ({ item }: { item: Rule }): React.JSX.Element => (
+  <LiveCard rule={item} />
+);
 
 export function OverviewScreen(): React.JSX.Element {
+  const navigation = useNavigation();
+  const rules = useStoreValue(selectActiveRules);
+  const empty = useStoreValue(state => state.stays.length === 0);
+  const addStay = (): void => navigation.navigate('StayEditor');
   return (
-    <Page inTabs title="Dashboard">
-      {null}
-    </Page>
+    <ListPage
+      inTabs
+      floating={<FloatingAddButton label="Add a stay" onPress={addStay} />}
+      list={{
+        data: rules,
+        renderItem: renderCard,
+        initialNumToRender: 5,
+        windowSize: 3,
+        ListEmptyComponent: (
+          <EmptyState
+            picture="rules"
+            title="No rule is switched on"
+            text="Choose the limits that apply to you, and each gets a card here."
+          >
+            <PillButton
+              kind="secondary"
+              label="Open Rules"
+              onPress={() => navigation.navigate('Tabs', { screen: 'Rules' })}
+            />
+          </EmptyState>
+        ),
+      }}
+    >
+      <Whereabouts />
+      <UnsettledTripPrompt />
+      <PriorResidencePrompt />
+      <AlertsOffBanner />
+      {empty && (
+        <Panel>
+          <Words>
+            No stays yet. Start with where you are, then go back six months for
+            Schengen, and three years for the US and UK.
+          </Words>
+          <PillButton label="Add your first stay" onPress={addStay} />
+          <LinkButton
+            icon="importFile"
+            label="Import from a spreadsheet"
+            onPress={() => navigation.navigate('Import')}
+          />
+        </Panel>
+      )}
+      <EstimateLink />
+    </ListPage>
   );
 }

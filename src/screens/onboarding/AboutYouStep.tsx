@@ -9,12 +9,11 @@ import {
   PillButton,
   Words,
 } from '../../components';
-import { taxYearOf } from '../../core/calendar';
 import { priorResidenceQuestion, priorYearsSpan } from '../../core/wording';
 import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
 import {
   selectSettings,
-  selectToday,
+  selectTaxYear,
   selectUkAnswers,
 } from '../../redux/selectors';
 import { saveSettings } from '../../redux/thunks/settings-thunks';
@@ -29,7 +28,7 @@ export function AboutYouStep({ onNext, onBack }: StepProps): React.JSX.Element {
   const dispatch = useStoreDispatch();
   const navigation = useNavigation();
   const task = useTask();
-  const taxYear = taxYearOf(useStoreValue(selectToday));
+  const taxYear = useStoreValue(selectTaxYear);
   const [homeCountry, setHomeCountry] = useState(
     useStoreValue(selectSettings).homeCountry,
   );

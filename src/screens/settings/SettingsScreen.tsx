@@ -8,15 +8,28 @@ import {
   OptionMenuRow,
   Page,
   Section,
+  SwitchRow,
   Words,
   type Option,
 } from '../../components';
 import { WEEKDAY_NAMES } from '../../core/calendar';
 import { countryName } from '../../core/countries';
 import type { Preferences } from '../../core/settings';
+import { overseasThreshold } from '../../core/uk-srt';
+import {
+  priorResidenceOrigin,
+  priorResidenceQuestion,
+} from '../../core/wording';
 import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
-import { selectSettings } from '../../redux/selectors';
-import { saveSettings } from '../../redux/thunks/settings-thunks';
+import {
+  selectPriorResidence,
+  selectSettings,
+  selectTaxYear,
+} from '../../redux/selectors';
+import {
+  answerUkResidence,
+  saveSettings,
+} from '../../redux/thunks/settings-thunks';
 import { AlertSettings } from '../alerts/AlertSettings';
 import { TransferSettings } from '../transfer/TransferSettings';
 import { UpgradeSettings } from '../upgrade/UpgradeSettings';
@@ -34,6 +47,8 @@ export function SettingsScreen(): React.JSX.Element {
   const navigation = useNavigation();
   const task = useTask();
   const { homeCountry, weekStart, theme } = useStoreValue(selectSettings);
+  const taxYear = useStoreValue(selectTaxYear);
+  const prior = useStoreValue(selectPriorResidence);
   const [choosingHome, setChoosingHome] = useState(false);
   const save = (changes: Partial<Preferences>): Promise<void> =>
     task.run(() => dispatch(saveSettings(changes)));
@@ -51,6 +66,20 @@ export function SettingsScreen(): React.JSX.Element {
             label="Home country"
             value={homeCountry ? countryName(homeCountry) : 'Not set'}
             onPress={() => setChoosingHome(true)}
+          />
+          <SwitchRow
+            icon="landmark"
+            label="UK resident in earlier years"
+            hint={`${priorResidenceQuestion(taxYear)} ${priorResidenceOrigin(
+              prior,
+            )} The overseas threshold is ${overseasThreshold(
+              prior.resident,
+            )} days.`}
+            on={prior.resident}
+            disabled={prior.source.kind === 'log'}
+            onChange={on =>
+              task.run(() => dispatch(answerUkResidence(taxYear, on)))
+            }
           />
         </Column>
       </Section>

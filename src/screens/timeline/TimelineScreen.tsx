@@ -1,10 +1,140 @@
-import React from 'react';
-import { Page } from '../../components';
+import React, { useCallback, useMemo, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  EmptyState,
+  FloatingAddButton,
+  Heading,
+  ListPage,
+  MonthSwitcher,
+  Page,
+  PillButton,
+  Row,
+  Words,
+} from '../../components';
+import { counted, monthAround, type Day } from '../../core/calendar';
+import type { CountryCode } from '../../core/countries';
+import { staysIn, staysOn, staysTouching } from '../../core/history';
+import type { Stay } from '../../core/stays';
+import { useStoreValue } from '../../hooks';
+import { selectHistory } from '../../redux/selectors';
+import { usePalette } from '../../themes';
+import { ExportButton } from '../transfer/ExportButton';
+import { colourPlaces } from './country-colours';
+import { CountryFilter } from './CountryFilter';
+import { DayStaysSheet } from './DayStaysSheet';
+import { RouteDrawing } from './RouteDrawing';
+import { StayCalendar } from './StayCalendar';
+import { StayCard } from './StayCard';
 
 export function TimelineScreen(): React.JSX.Element {
+  const navigation = useNavigation();
+  const { countryInks } = usePalette();
+  const history = useStoreValue(selectHistory);
+  const weekStart = useStoreValue(state => state.settings.weekStart);
+  const { today, stays } = history;
+  const [chosenMonth, setChosenMonth] = useState<Day | null>(null);
+  const [filter, setFilter] = useState<CountryCode | null>(null);
+  const [sharedDay, setSharedDay] = useState<Day | null>(null);
+
+  const calendar = useMemo(() => {
+    const month = monthAround(chosenMonth ?? history.today);
+    const countries = [
+      ...new Set(staysTouching(history, month).map(stay => stay.countryCode)),
+    ];
+    return {
+      month,
+      countries,
+      placeOf: colourPlaces(countries, countryInks.length),
+    };
+  }, [history, chosenMonth, countryInks]);
+  const listed = useMemo(
+    () =>
+      (filter === null
+        ? [...history.stays]
+        : staysIn(history, [filter])
+      ).reverse(),
+    [history, filter],
+  );
+
+  const addStay = (): void => navigation.navigate('StayEditor');
+  const openStay = useCallback(
+    (stay: Stay) => navigation.navigate('StayEditor', { stayId: stay.id }),
+    [navigation],
+  );
+  const openDay = useCallback(
+    (day: Day) => {
+      const [first, second] = staysOn(history, day);
+      if (second) {
+        setSharedDay(day);
+      } else {
+        navigation.navigate(
+          'StayEditor',
+          first ? { stayId: first.id } : { prefill: { arrival: day } },
+        );
+      }
+    },
+    [history, navigation],
+  );
+
+  if (stays.length === 0) {
+    return (
+      <Page inTabs title="Timeline">
+        <EmptyState
+          picture={<RouteDrawing />}
+          title="Your travels will show here"
+          text="Each day is coloured by its country, with every stay listed below."
+        >
+          <PillButton label="Add a stay" onPress={addStay} />
+        </EmptyState>
+      </Page>
+    );
+  }
   return (
-    <Page inTabs title="Timeline">
-      {null}
-    </Page>
+    <ListPage
+      inTabs
+      title="Timeline"
+      trailing={<ExportButton />}
+      floating={<FloatingAddButton label="Add a stay" onPress={addStay} />}
+      list={{
+        data: listed,
+        initialNumToRender: 5,
+        ListEmptyComponent: (
+          <Words tone="dim">
+            No stays in this country. Change the filter to see the others.
+          </Words>
+        ),
+        renderItem: ({ item }) => (
+          <StayCard
+            stay={item}
+            today={today}
+            colour={countryInks[calendar.placeOf(item.countryCode)]}
+            onOpen={openStay}
+          />
+        ),
+      }}
+    >
+      <MonthSwitcher
+        month={calendar.month.from}
+        today={today}
+        onChange={setChosenMonth}
+      />
+      <StayCalendar
+        {...calendar}
+        history={history}
+        weekStart={weekStart}
+        onPressDay={openDay}
+      />
+      <Row wrap spread>
+        <Heading>{counted(listed.length, 'stay')}</Heading>
+        <CountryFilter stays={stays} value={filter} onChange={setFilter} />
+      </Row>
+      {sharedDay !== null && (
+        <DayStaysSheet
+          day={sharedDay}
+          stays={staysOn(history, sharedDay)}
+          onClose={() => setSharedDay(null)}
+        />
+      )}
+    </ListPage>
   );
 }

@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import {
+  addStay,
+  card,
+  enterStay,
+  finishOnboarding,
+  openTab,
+  tap,
+} from '../support/actions';
+import {
+  launch,
+  openApp,
+  restartApp,
+  setNow,
+  stay,
+  storedStays,
+} from '../support/app';
+
+test('acceptance 1: a fresh install shows the empty state and 90 Schengen days left', async () => {
+  setNow('2027-01-06');
+  await openApp();
+  await finishOnboarding();
+
+  expect(
+    screen.getByRole('button', { name: 'Add your first stay' }),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('90 days left')).toBeOnTheScreen();
+  expect(card('Schengen')).toContain('90 days left');
+});
+
+test('acceptance 2: France from 1 to 30 March uses 30, leaves 60 and resets on 28 August', async () => {
+  await launch({ today: '2027-03-30' });
+  await addStay('France', '2027-03-01', '2027-03-30');
+  await restartApp();
+
+  expect(card('Schengen')).toMatch(
+    /60 days left.*Used: 30\..*Next reset: 28 Aug 2027/,
+  );
+});
+
+test('acceptance 3: stays may share a boundary date, which counts once', async () => {
+  await launch({
+    today: '2027-05-15',
+    stays: [stay('DE', '2027-05-01', '2027-05-10')],
+  });
+  await addStay('Spain', '2027-05-10', '2027-05-15');
+
+  expect(storedStays()).toHaveLength(2);
+  expect(card('Schengen')).toContain('Used: 15.');
+});
+
+test('acceptance 4: an overlap blocks saving and offers to trim the existing stay', async () => {
+  await launch({
+    today: '2027-05-15',
+    stays: [stay('DE', '2027-05-01', '2027-05-10')],
+  });
+  await enterStay('Spain', '2027-05-05', '2027-05-12');
+  await tap('Save');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    /overlaps your stay in Germany/,
+  );
+  expect(storedStays()).toEqual([['DE', '2027-05-01', '2027-05-10']]);
+
+  await tap('Trim the Germany stay. It becomes 1 May to 5 May 2027.', 'radio');
+  await tap('Save');
+  expect(storedStays()).toEqual([
+    ['DE', '2027-05-01', '2027-05-05'],
+    ['ES', '2027-05-05', '2027-05-12'],
+  ]);
+});
+
+test('acceptance 5: 120 US days in each of three years total 180, not met', async () => {
+  await launch({ today: '2027-12-31' });
+  await addStay('United States', '2025-01-01', '2025-04-30');
+  await addStay('United States', '2026-01-01', '2026-04-30');
+  await addStay('United States', '2027-01-01', '2027-04-30');
+
+  expect(card('US Substantial Presence')).toContain(
+    'Not met so far in 2027: weighted total 180, under 183',
+  );
+});
+
+test('acceptance 6: a UK stay from 10 to 12 April is 2 midnights', async () => {
+  await launch();
+  await addStay('United Kingdom', '2026-04-10', '2026-04-12');
+
+  expect(card('UK Statutory Residence')).toContain('Midnights: 2.');
+});
+
+test('acceptance 7: prior UK residence lowers the overseas threshold to 16', async () => {
+  await launch();
+  expect(card('UK Statutory Residence')).toContain(
+    'Under the overseas threshold of 46 days',
+  );
+
+  await openTab('Settings');
+  await tap(/^UK resident in earlier years/, 'switch');
+  await openTab('Dashboard');
+  expect(card('UK Statutory Residence')).toContain(
+    'Under the overseas threshold of 16 days',
+  );
+});

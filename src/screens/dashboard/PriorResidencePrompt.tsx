@@ -1,0 +1,30 @@
+import React from 'react';
+import { Notice } from '../../components';
+import { formatTaxYear } from '../../core/calendar';
+import { priorResidenceQuestion } from '../../core/wording';
+import { useStoreValue } from '../../hooks';
+import {
+  selectActiveRules,
+  selectPriorResidence,
+  selectTaxYear,
+} from '../../redux/selectors';
+import { PriorResidenceAnswer } from '../rule-detail/PriorResidenceAnswer';
+
+/** The answer is a fact about one tax year, so each 6 April asks again. */
+export function PriorResidencePrompt(): React.JSX.Element | null {
+  const tracked = useStoreValue(selectActiveRules).some(
+    rule => rule.kind === 'uk_srt',
+  );
+  const { shouldAsk } = useStoreValue(selectPriorResidence);
+  const taxYear = useStoreValue(selectTaxYear);
+  return tracked && shouldAsk ? (
+    <Notice
+      title={priorResidenceQuestion(taxYear)}
+      text={`Your answer sets the overseas threshold for the ${formatTaxYear(
+        taxYear,
+      )} tax year: 16 days if you were, 46 if not.`}
+    >
+      <PriorResidenceAnswer taxYear={taxYear} />
+    </Notice>
+  ) : null;
+}

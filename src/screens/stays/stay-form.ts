@@ -1,0 +1,47 @@
+import { z } from 'zod';
+import {
+  optionalTypedDate,
+  requiredTypedDate,
+  typedDateOf,
+  type Day,
+} from '../../core/calendar';
+import {
+  EXEMPTIONS,
+  exemptionsFor,
+  stayDraftSchema,
+  type StayDraft,
+} from '../../core/stays';
+
+/** The editor's text, turned into a draft and held to the draft's own rules. */
+export const stayFormSchema = z
+  .object({
+    countryCode: z.string().min(1, 'Choose a country.'),
+    arrival: requiredTypedDate,
+    departure: optionalTypedDate,
+    exemption: z.enum(EXEMPTIONS).nullable(),
+    note: z.string(),
+  })
+  .transform(draft => ({
+    ...draft,
+    // New dates can take away an exemption that the editor no longer shows.
+    exemption:
+      exemptionsFor(draft.countryCode, draft.arrival, draft.departure).find(
+        offered => offered === draft.exemption,
+      ) ?? null,
+  }))
+  .pipe(stayDraftSchema);
+
+export type StayFormValues = z.input<typeof stayFormSchema>;
+
+export function stayFormValues(
+  draft: Partial<StayDraft>,
+  today: Day,
+): StayFormValues {
+  return {
+    countryCode: draft.countryCode ?? '',
+    arrival: typedDateOf(draft.arrival ?? today),
+    departure: typedDateOf(draft.departure ?? null),
+    exemption: draft.exemption ?? null,
+    note: draft.note ?? '',
+  };
+}

@@ -1,0 +1,86 @@
+import { useMemo, useState } from 'react';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
+import { draftEffects, type DraftEffect } from '../../core/figures';
+import { indexHistory } from '../../core/history';
+import {
+  conflictsOf,
+  type AcceptedOffers,
+  type Conflict,
+  type Stay,
+  type StayDraft,
+} from '../../core/stays';
+import { useStoreValue } from '../../hooks';
+import { selectRules, selectStays, selectToday } from '../../redux/selectors';
+import {
+  stayFormSchema,
+  stayFormValues,
+  type StayFormValues,
+} from './stay-form';
+
+export type StayFields = UseFormReturn<StayFormValues, unknown, StayDraft>;
+
+export interface StayForm {
+  readonly fields: StayFields;
+  /** Without its note. Null until the country and dates are valid. */
+  readonly draft: StayDraft | null;
+  readonly conflicts: readonly Conflict[];
+  readonly effects: readonly DraftEffect[];
+  readonly accepted: AcceptedOffers;
+  setAccepted(accepted: AcceptedOffers): void;
+}
+
+/** The editor's fields, and what saving them would do to the log and rules. */
+export function useStayForm(
+  original: Stay | undefined,
+  prefill: Partial<StayDraft> | undefined,
+): StayForm {
+  // The log as it was on opening: once saved, a new stay would otherwise be
+  // seen to overlap itself while the screen closes.
+  const [stays] = useState(useStoreValue(selectStays));
+  const today = useStoreValue(selectToday);
+  const history = useMemo(() => indexHistory(stays, today), [stays, today]);
+  const rules = useStoreValue(selectRules);
+  const [accepted, setAccepted] = useState<AcceptedOffers>({});
+  const fields = useForm<StayFormValues, unknown, StayDraft>({
+    resolver: zodResolver(stayFormSchema),
+    mode: 'onChange',
+    defaultValues: stayFormValues({ ...original, ...prefill }, today),
+  });
+
+  const [countryCode, arrival, departure, exemption] = useWatch({
+    control: fields.control,
+    name: ['countryCode', 'arrival', 'departure', 'exemption'],
+  });
+  const editingId = original?.id ?? null;
+  const outcome = useMemo(() => {
+    const draft =
+      stayFormSchema.safeParse({
+        countryCode,
+        arrival,
+        departure,
+        exemption,
+        note: '',
+      }).data ?? null;
+    return {
+      draft,
+      conflicts: draft
+        ? conflictsOf(history.stays, { draft, editingId }, history.today)
+        : [],
+      effects: draft
+        ? draftEffects(history, rules, { draft, editingId, accepted })
+        : [],
+    };
+  }, [
+    countryCode,
+    arrival,
+    departure,
+    exemption,
+    history,
+    rules,
+    editingId,
+    accepted,
+  ]);
+
+  return { fields, accepted, setAccepted, ...outcome };
+}

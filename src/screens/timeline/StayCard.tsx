@@ -1,0 +1,92 @@
+import React, { memo } from 'react';
+import { Badge, Flag, Row, StripedCard, Words } from '../../components';
+import { partsOf, shortMonthName, type Day } from '../../core/calendar';
+import { countryName } from '../../core/countries';
+import type { Stay } from '../../core/stays';
+import {
+  EXEMPTION_WORDS,
+  line,
+  spoken,
+  stayDates,
+  stayLength,
+  type Line,
+} from '../../core/wording';
+import { GRID_TEXT_SCALE } from '../../themes';
+
+interface StayCardProps {
+  stay: Stay;
+  today: Day;
+  colour: string;
+  onOpen: (stay: Stay) => void;
+}
+
+function badgeOf({ arrival, departure }: Stay, today: Day): Line | null {
+  if (arrival > today) {
+    return line('Planned', 'dim');
+  }
+  if (departure === null) {
+    return line('Still here', 'ok');
+  }
+  return departure > today ? line('Partly planned', 'dim') : null;
+}
+
+export const StayCard = memo(function StayCardView({
+  stay,
+  today,
+  colour,
+  onOpen,
+}: StayCardProps) {
+  const { year, month, date } = partsOf(stay.arrival);
+  const name = countryName(stay.countryCode);
+  const badge = badgeOf(stay, today);
+  const length = stayLength(stay, today);
+  const exemption = stay.exemption && EXEMPTION_WORDS[stay.exemption].label;
+  return (
+    <StripedCard
+      label={spoken(
+        `${name}, ${stayDates(stay)}`,
+        length,
+        badge?.text,
+        exemption,
+        stay.note,
+      )}
+      stripe={colour}
+      onPress={() => onOpen(stay)}
+      lead={
+        <>
+          <Words variant="figure" maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+            {date}
+          </Words>
+          <Words
+            variant="badge"
+            tone="dim"
+            maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          >
+            {shortMonthName(month)} {year}
+          </Words>
+        </>
+      }
+    >
+      <Row wrap>
+        <Flag country={stay.countryCode} size={18} />
+        <Words variant="row" strong>
+          {name}
+        </Words>
+        {badge && <Badge label={badge.text} tone={badge.tone} />}
+      </Row>
+      <Words tone="dim">
+        {stay.departure === null ? length : `${stayDates(stay)} · ${length}`}
+      </Words>
+      {exemption && (
+        <Words variant="caption" tone="dim">
+          {exemption}
+        </Words>
+      )}
+      {stay.note !== '' && (
+        <Words variant="caption" numberOfLines={1}>
+          {stay.note}
+        </Words>
+      )}
+    </StripedCard>
+  );
+});

@@ -1,0 +1,23 @@
+import type { CountryCode } from '../../core/countries';
+
+/**
+ * A country's place in the palette. It keeps the same one from month to month,
+ * unless another country in the month shown has taken it.
+ */
+export function colourPlaces(
+  inMonth: readonly CountryCode[],
+  paletteSize: number,
+): (country: CountryCode) => number {
+  const usual = (country: CountryCode): number =>
+    (country.charCodeAt(0) * 3 + country.charCodeAt(1)) % paletteSize;
+  const places = new Map<CountryCode, number>();
+  for (const country of inMonth) {
+    const taken = new Set(places.values());
+    let place = usual(country);
+    while (taken.size < paletteSize && taken.has(place)) {
+      place = (place + 1) % paletteSize;
+    }
+    places.set(country, place);
+  }
+  return country => places.get(country) ?? usual(country);
+}
