@@ -36,7 +36,7 @@ export async function addDocument(fields = PASSPORT) {
 
 /** The attachments are read only once the document has been. */
 export async function openDocument(title = PASSPORT.Title) {
-  await tap(new RegExp(`^${title}`));
+  await tap(new RegExp(title));
   await settle();
 }
 

@@ -73,9 +73,9 @@ describe('documents', () => {
     await addDocument({ Title: 'Long', 'Expiry date': '2027-07-06' });
     const cards = screen.getAllByRole('button', { name: /2027/ });
     expect(cards.map(card => card.props.accessibilityLabel)).toEqual([
-      'Short. Expires 5 Jul 2027. Under 6 months',
-      'Long. Expires 6 Jul 2027. Valid',
-      'Old. Ended 5 Jan 2027. Expired',
+      'Expires 5 Jul 2027. Short. Under 6 months',
+      'Expires 6 Jul 2027. Long. Valid',
+      'Ended 5 Jan 2027. Old. Expired',
     ]);
   });
 
@@ -226,6 +226,6 @@ describe('attachments', () => {
     expect(attachmentNames()).toEqual([]);
     expect(sealedFiles()).toEqual([]);
     await tap('Back');
-    expect(screen.getByLabelText(/^Blue passport. Expires/)).toBeVisible();
+    expect(screen.getByLabelText(/Blue passport. Valid/)).toBeVisible();
   });
 });

@@ -47,7 +47,8 @@ export function DocumentCard({
 
   return (
     <StripedCard
-      label={[title, details, expiry, badge.label].filter(Boolean).join('. ')}
+      // In the order shown, so that voice control can match it.
+      label={[expiry, title, details, badge.label].filter(Boolean).join('. ')}
       stripe={toneColour(usePalette(), badge.tone)}
       onPress={onPress}
       lead={

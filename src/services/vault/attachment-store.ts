@@ -47,6 +47,8 @@ export interface AttachmentStore {
   ): Promise<void>;
   /** Deletes the files that an interruption left without a row. */
   sweepOrphans(): Promise<void>;
+  /** Deletes every file, saved or not. Their rows must be gone. */
+  eraseFiles(): Promise<void>;
 }
 
 export function createAttachmentStore(
@@ -145,6 +147,11 @@ export function createAttachmentStore(
     async sweepOrphans() {
       const saved = await readAttachmentIds(database);
       await removeSealedFilesExcept(new Set([...saved, ...unsaved.keys()]));
+    },
+
+    eraseFiles() {
+      unsaved.clear();
+      return removeSealedFilesExcept(new Set());
     },
   };
 }

@@ -18,7 +18,7 @@ import {
   readDocuments,
   saveDocumentStatement,
 } from './document-table';
-import { removePlaintext, removeSealedFilesExcept } from './vault-files';
+import { removePlaintext } from './vault-files';
 import { createVaultSession, type VaultSession } from './vault-session';
 
 export interface DocumentEdit {
@@ -78,14 +78,19 @@ export function createVaultService(database: Database): VaultService {
     },
 
     async erase() {
-      await session.lock();
+      // A copy that resists deletion must not save the key; it is tried again.
+      await session.lock().catch(() => undefined);
       // Rows go first: while they remain, so must their key and files.
       await database.write(
         ['attachments', 'documents', 'vault_key_check'].map(table => ({
           sql: `DELETE FROM ${table}`,
         })),
       );
-      await Promise.all([deleteVaultKey(), removeSealedFilesExcept(new Set())]);
+      await Promise.all([
+        deleteVaultKey(),
+        attachments.eraseFiles(),
+        removePlaintext(),
+      ]);
     },
   };
 }
