@@ -81,7 +81,7 @@ export function DocumentEditor({
               <PillButton
                 label="Save"
                 busy={saving.busy}
-                disabled={files.isAdding}
+                disabled={files.isAdding || guard.left}
                 onPress={save}
               />
             </>
