@@ -75,6 +75,16 @@ function scaleText(scale) {
   });
 }
 
+/** A tall window shows what a long page holds below the fold. */
+async function pictureInFull(page, name) {
+  if (process.env.FULL_PICTURES) {
+    const viewport = page.viewportSize();
+    await page.setViewportSize({ ...viewport, height: 3000 });
+    await page.screenshot({ path: `out/screens/full/${name}.png` });
+    await page.setViewportSize(viewport);
+  }
+}
+
 /**
  * Checks the screen in front with axe, then its layout: as it is, and 320 wide
  * with text at 200%. Pictures of both go to out/screens.
@@ -92,6 +102,8 @@ export async function inspect(page, name) {
     ...(await page.evaluate(layoutProblems, { minTarget: MIN_TARGET })),
   );
 
+  await pictureInFull(page, name);
+
   const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 640 });
   await page.evaluate(scaleText, 2);
@@ -103,5 +115,9 @@ export async function inspect(page, name) {
   await page.evaluate(scaleText, 1);
   await page.setViewportSize(viewport);
 
-  assert.deepEqual(problems, [], `${name}:\n${problems.join('\n')}`);
+  assert.equal(
+    problems.length,
+    0,
+    `${name}:\n${problems.slice(0, 8).join('\n')}`,
+  );
 }

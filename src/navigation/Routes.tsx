@@ -2,7 +2,7 @@ import React from 'react';
 import { useStoreValue } from '../hooks';
 import { DisclaimerScreen } from '../screens/legal/DisclaimerScreen';
 import { OnboardingScreen } from '../screens/onboarding/OnboardingScreen';
-import { PlannerScreen } from '../screens/rule-detail/PlannerScreen';
+import { PlannerScreen } from '../screens/planner/PlannerScreen';
 import { RuleDetailScreen } from '../screens/rule-detail/RuleDetailScreen';
 import { RuleEditorScreen } from '../screens/rules/RuleEditorScreen';
 import { EraseDataScreen } from '../screens/settings/EraseDataScreen';

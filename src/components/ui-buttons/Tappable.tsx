@@ -10,11 +10,13 @@ import { HEIGHT, usePalette } from '../../themes';
 
 export interface TappableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a thumb-sized target and a pressed look. */
 export function Tappable({
   style,
+  pressedStyle = styles.pressed,
   role = 'button',
   ...rest
 }: TappableProps): React.JSX.Element {
@@ -27,7 +29,7 @@ export function Tappable({
       style={({ pressed }) => [
         styles.target,
         style,
-        pressed && styles.pressed,
+        pressed && pressedStyle,
         rest.disabled && styles.disabled,
       ]}
     />

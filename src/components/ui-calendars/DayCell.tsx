@@ -18,6 +18,7 @@ interface DayCellProps {
   onPress: (day: Day) => void;
 }
 
+/** The mark is shorthand for the eye, so it is drawn behind the control. */
 export function DayCell({
   day,
   label,
@@ -29,33 +30,49 @@ export function DayCell({
 }: DayCellProps): React.JSX.Element {
   const styles = useStyles();
   return (
-    <Tappable
-      aria-label={label}
-      onPress={() => onPress(day)}
-      style={styles.cell}
-    >
-      <View style={[styles.patches, isToday && styles.today]}>
+    <>
+      <View aria-hidden style={[styles.picture, isToday && styles.today]}>
         {patches.map((patch, index) => (
           <View key={index} style={[styles.patch, patch]} />
         ))}
+        <Words
+          centred
+          variant="badge"
+          strong
+          tone={markTone}
+          maxFontSizeMultiplier={1}
+          style={styles.mark}
+        >
+          {mark}
+        </Words>
       </View>
-      <Words
-        variant="caption"
-        strong={isToday}
-        maxFontSizeMultiplier={GRID_TEXT_SCALE}
+      <Tappable
+        aria-label={label}
+        onPress={() => onPress(day)}
+        style={styles.cell}
+        pressedStyle={styles.pressed}
       >
-        {partsOf(day).date}
-      </Words>
-      <Words variant="badge" strong tone={markTone} maxFontSizeMultiplier={1}>
-        {mark || ' '}
-      </Words>
-    </Tappable>
+        <Words
+          variant="caption"
+          strong={isToday}
+          maxFontSizeMultiplier={GRID_TEXT_SCALE}
+        >
+          {partsOf(day).date}
+        </Words>
+      </Tappable>
+    </>
   );
 }
 
 const useStyles = themedStyles(palette => ({
-  cell: { minHeight: 48, alignItems: 'center', justifyContent: 'center' },
-  patches: {
+  cell: {
+    minHeight: 48,
+    alignItems: 'center',
+    paddingTop: 6,
+    borderRadius: RADIUS.item,
+  },
+  pressed: { backgroundColor: palette.ripple },
+  picture: {
     position: 'absolute',
     inset: 1.5,
     flexDirection: 'row',
@@ -63,5 +80,6 @@ const useStyles = themedStyles(palette => ({
     borderRadius: RADIUS.item - 2,
   },
   patch: { flex: 1 },
+  mark: { position: 'absolute', left: -2, right: -2, bottom: 4 },
   today: { borderWidth: 2, borderColor: palette.text },
 }));

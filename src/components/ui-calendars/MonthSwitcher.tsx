@@ -29,7 +29,9 @@ export function MonthSwitcher({
       ? null
       : {
           label: shortMonthName(partsOf(day).month),
-          spokenLabel: `Show ${formatMonth(day)}`,
+          spokenLabel: `Show ${shortMonthName(partsOf(day).month)} ${
+            partsOf(day).year
+          }`,
           onPress: () => onChange(day),
         };
   return (

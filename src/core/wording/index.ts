@@ -5,6 +5,8 @@ export * from './line';
 export * from './rule-card';
 export * from './rule-scope';
 export * from './safe-until';
+export * from './schengen';
 export * from './stays';
 export * from './uk-srt';
+export * from './uk-ties';
 export * from './us-spt';

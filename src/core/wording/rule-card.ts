@@ -127,7 +127,7 @@ export function cardWords(summary: RuleSummary): CardWords {
   };
 }
 
-/** The card, as a screen reader says it. */
+/** The card, as a screen reader says it: in the order that it is drawn. */
 export function cardSentence({
   name,
   period,
@@ -139,10 +139,10 @@ export function cardSentence({
 }: CardWords): string {
   return spoken(
     name,
+    period,
     status.text,
     deadline && `${deadline.headline} ${deadline.reason}`,
     `${daysLeft.value} ${daysLeft.label}`,
-    period,
     ...figures.map(({ label, value }) => `${label}: ${value}`),
     ...lines.map(({ text }) => text),
   );

@@ -11,7 +11,7 @@ import type { Thunk, Watcher } from '../types';
 import { eraseAlerts, reconcileAlerts, watchAlerts } from './alert-thunks';
 import { sweepSharedFiles } from './export-thunks';
 import { saveSettings } from './settings-thunks';
-import { watchUpgrade } from './upgrade-thunks';
+import { refreshUpgrade, watchUpgrade } from './upgrade-thunks';
 import { eraseVault, watchVault } from './vault-thunks';
 
 export const openSession =
@@ -63,8 +63,8 @@ export const finishOnboarding =
 /** Rows go first, so that an interruption leaves none pointing at nothing. */
 export const eraseEverything =
   (): Thunk =>
-  (dispatch, _getState, { database, flags, inTurn }) =>
-    inTurn(async () => {
+  async (dispatch, _getState, { database, flags, inTurn }) => {
+    await inTurn(async () => {
       await database.erase();
       dispatch(recordLoaded(await readTravelRecord(database)));
       await Promise.all([
@@ -75,3 +75,6 @@ export const eraseEverything =
       ]);
       dispatch(recordErased());
     });
+    // The upgrade belongs to the store account, not to the data.
+    dispatch(refreshUpgrade());
+  };

@@ -1,6 +1,82 @@
-import React from 'react';
-import { Page } from '../../components';
+import React, { memo, useEffect, useMemo } from 'react';
+import { Column, Page } from '../../components';
+import { ruleSummary } from '../../core/figures';
+import type { History } from '../../core/history';
+import { isOwnRule, type Rule } from '../../core/rules';
+import { useStoreValue } from '../../hooks';
+import { selectRules, selectUkAnswers } from '../../redux/selectors';
+import type { RouteProps } from '../../types/routes';
+import { EstimateLink } from '../legal/EstimateLink';
+import { OwnRuleActions } from '../rules/OwnRuleActions';
+import { AboutRule } from './AboutRule';
+import { OwnRuleDetail } from './OwnRuleDetail';
+import { SchengenDetail } from './schengen/SchengenDetail';
+import { UkDetail } from './uk-srt/UkDetail';
+import { SptDetail } from './us-spt/SptDetail';
+import { useWhatIf } from './useWhatIf';
+import { WhatIfBanner } from './WhatIfBanner';
+import { WhatIfControls } from './WhatIfControls';
 
-export function RuleDetailScreen(): React.JSX.Element {
-  return <Page title="Rule">{null}</Page>;
+const Working = memo(function WorkingView({
+  history,
+  rule,
+}: {
+  history: History;
+  rule: Rule;
+}) {
+  const answers = useStoreValue(selectUkAnswers);
+  const summary = useMemo(
+    () => ruleSummary(history, rule, answers),
+    [history, rule, answers],
+  );
+  switch (summary.kind) {
+    case 'schengen':
+      return <SchengenDetail history={history} summary={summary} />;
+    case 'us_spt':
+      return <SptDetail history={history} summary={summary} />;
+    case 'uk_srt':
+      return <UkDetail history={history} summary={summary} />;
+    default:
+      return <OwnRuleDetail history={history} summary={summary} />;
+  }
+});
+
+export function RuleDetailScreen({
+  navigation,
+  route,
+}: RouteProps<'RuleDetail'>): React.JSX.Element | null {
+  const rule = useStoreValue(selectRules).find(
+    ({ id }) => id === route.params.ruleId,
+  );
+  const whatIf = useWhatIf();
+  const deleted = rule === undefined;
+
+  useEffect(() => {
+    if (deleted) {
+      navigation.goBack();
+    }
+  }, [deleted, navigation]);
+
+  return deleted ? null : (
+    <Page
+      title={rule.name}
+      onBack={navigation.goBack}
+      banner={
+        whatIf.date !== null && (
+          <WhatIfBanner
+            date={whatIf.date}
+            onBackToToday={() => whatIf.setText(null)}
+          />
+        )
+      }
+    >
+      <Column gap="none">
+        <WhatIfControls whatIf={whatIf} />
+        <EstimateLink />
+      </Column>
+      <Working history={whatIf.history} rule={rule} />
+      {isOwnRule(rule) && <OwnRuleActions rule={rule} />}
+      <AboutRule kind={rule.kind} />
+    </Page>
+  );
 }

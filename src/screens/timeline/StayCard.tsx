@@ -1,13 +1,17 @@
 import React, { memo } from 'react';
 import { Badge, Flag, Row, StripedCard, Words } from '../../components';
-import { partsOf, shortMonthName, type Day } from '../../core/calendar';
+import {
+  formatDay,
+  partsOf,
+  shortMonthName,
+  type Day,
+} from '../../core/calendar';
 import { countryName } from '../../core/countries';
 import type { Stay } from '../../core/stays';
 import {
   EXEMPTION_WORDS,
   line,
   spoken,
-  stayDates,
   stayLength,
   type Line,
 } from '../../core/wording';
@@ -39,14 +43,16 @@ export const StayCard = memo(function StayCardView({
   const { year, month, date } = partsOf(stay.arrival);
   const name = countryName(stay.countryCode);
   const badge = badgeOf(stay, today);
-  const length = stayLength(stay, today);
+  const until =
+    stay.departure === null ? '' : `Until ${formatDay(stay.departure)}, `;
+  const length = `${until}${stayLength(stay, today)}`;
   const exemption = stay.exemption && EXEMPTION_WORDS[stay.exemption].label;
   return (
     <StripedCard
       label={spoken(
-        `${name}, ${stayDates(stay)}`,
-        length,
+        `${formatDay(stay.arrival)}: ${name}`,
         badge?.text,
+        length,
         exemption,
         stay.note,
       )}
@@ -74,9 +80,7 @@ export const StayCard = memo(function StayCardView({
         </Words>
         {badge && <Badge label={badge.text} tone={badge.tone} />}
       </Row>
-      <Words tone="dim">
-        {stay.departure === null ? length : `${stayDates(stay)} · ${length}`}
-      </Words>
+      <Words tone="dim">{length}</Words>
       {exemption && (
         <Words variant="caption" tone="dim">
           {exemption}

@@ -1,0 +1,139 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import {
+  addStay,
+  card,
+  chooseCountry,
+  control,
+  enterStay,
+  finishOnboarding,
+  saveStay,
+  see,
+  tap,
+  type,
+} from './support/actions';
+import { withPreview } from './support/browser';
+import { addStays, inBothThemes } from './support/journeys';
+
+async function scrollTo(page, target) {
+  await page.mouse.move(195, 600);
+  for (let turns = 0; turns < 100 && (await target.count()) === 0; turns++) {
+    await page.mouse.wheel(0, 300);
+    await page.waitForTimeout(100);
+  }
+  await target.scrollIntoViewIfNeeded();
+}
+
+test('a booked autumn trip limits 1 June to 30 days, and a 31st is warned about', () =>
+  withPreview({}, async page => {
+    await finishOnboarding(page);
+    await addStay(page, 'Spain', '2027-09-01', '2027-10-30');
+
+    await inBothThemes(page, async look => {
+      await tap(page, /^Schengen/);
+      await tap(page, 'Plan a trip');
+      await type(page, 'I want this many days', '90');
+      await see(page, 'Earliest entry: 6 Jan 2027');
+      await look('planner');
+
+      const firstOfJune = control(
+        page,
+        /^Tuesday 1 June 2027\. Up to 30 days.*Cut short by your Spain trip/,
+      );
+      await scrollTo(page, firstOfJune);
+      assert.match(await firstOfJune.locator('..').innerText(), /^30d\s+1$/);
+      await look('planner-june');
+      await scrollTo(page, firstOfJune);
+      await firstOfJune.click();
+      assert.equal(
+        await control(page, 'Departure', 'textbox').inputValue(),
+        '2027-06-30',
+      );
+
+      await chooseCountry(page, 'Country', 'Italy');
+      await type(page, 'Departure', '2027-07-01');
+      await see(
+        page,
+        'It breaks your Spain trip (1 Sep to 30 Oct 2027), which then goes over 90 days on 30 Oct 2027.',
+      );
+      await look('editor-warning');
+      await tap(page, 'Leave on 30 Jun 2027');
+      await page
+        .getByText('You can still save it')
+        .waitFor({ state: 'hidden' });
+
+      await tap(page, 'Back');
+      await look('discard');
+      await tap(page, 'Discard');
+      await see(page, 'Schengen planner');
+      await tap(page, 'Back');
+      await tap(page, 'Back');
+    });
+  }));
+
+test('a resident of Portugal with ten days in France has used ten', () =>
+  withPreview({}, async page => {
+    await finishOnboarding(page);
+    await enterStay(page, 'Portugal', '2026-03-01');
+    await tap(page, /^Exemption/);
+    await tap(page, /^Residence permit/, 'radio');
+    await saveStay(page);
+    await enterStay(page, 'France', '2026-11-01', '2026-11-10');
+    await tap(page, /^I came back to Portugal/, 'radio');
+    await saveStay(page);
+
+    assert.match(await card(page, 'Schengen'), /80 days left.*Used: 10\./);
+    await see(page, 'Currently in Portugal');
+    await inBothThemes(page, async look => {
+      await tap(page, /^Schengen/);
+      await control(
+        page,
+        /^Portugal.*Left out: residence permit/,
+      ).scrollIntoViewIfNeeded();
+      await control(page, /^France, Days 1 to 10/).waitFor();
+      await see(page, '30 Apr to 9 May 2027');
+      await look('schengen-permit');
+      await tap(page, 'List all 180 dates');
+      await look('schengen-all-dates');
+      await tap(page, 'Close');
+      await tap(page, 'Back');
+    });
+  }));
+
+test('an open stay in France must end by 16 January to keep the Spain trip', () =>
+  withPreview({}, async page => {
+    await finishOnboarding(page);
+    await addStays(page, [
+      ['France', '2026-12-01'],
+      ['Spain', '2027-02-01', '2027-03-15'],
+    ]);
+    assert.match(
+      await card(page, 'Schengen'),
+      /Leave by 16 Jan 2027 to keep your Spain trip/,
+    );
+
+    await inBothThemes(page, async look => {
+      await look('dashboard-leave-by');
+      await tap(page, /^Schengen/);
+      await see(page, 'you could stay until 28 Feb 2027');
+      await look('schengen-detail');
+
+      await tap(page, 'What if it were another date?');
+      await type(page, 'What-if date', '20270315');
+      await see(page, 'What if: 15 Mar 2027');
+      await see(page, 'Over by 15 days');
+      await look('what-if');
+      await tap(page, /^I leave today/, 'switch');
+      await see(page, '10 days left');
+      await tap(page, 'Back to today');
+      await see(page, '53 days left');
+
+      await tap(page, 'Plan a trip');
+      await see(page, 'Assuming you leave France today');
+      await type(page, 'Leaving on', '2027-01-16');
+      await see(page, 'Assuming you leave France on 16 Jan 2027');
+      await look('planner-open-stay');
+      await tap(page, 'Back');
+      await tap(page, 'Back');
+    });
+  }));

@@ -1,0 +1,67 @@
+import React, { useState } from 'react';
+import { Column, Notice, PillButton, TextField } from '../../components';
+import { counted, formatDay, formatRange, type Day } from '../../core/calendar';
+import {
+  SCHENGEN_LIMIT,
+  earliestEntry,
+  type EntryOption,
+} from '../../core/schengen';
+
+interface WantedDaysProps {
+  options: readonly EntryOption[];
+  onPick: (entry: Day, days: number) => void;
+}
+
+export function WantedDays({
+  options,
+  onPick,
+}: WantedDaysProps): React.JSX.Element {
+  const [text, setText] = useState('');
+  const days = Number(text);
+  const valid = Number.isInteger(days) && days >= 1 && days <= SCHENGEN_LIMIT;
+  const found = valid ? earliestEntry(options, days) : null;
+  return (
+    <Column>
+      <TextField
+        label="I want this many days"
+        placeholder={`1 to ${SCHENGEN_LIMIT}`}
+        inputMode="numeric"
+        value={text}
+        error={
+          valid || text === ''
+            ? null
+            : `Enter a number from 1 to ${SCHENGEN_LIMIT}.`
+        }
+        onChange={setText}
+      />
+      {found && (
+        <Notice
+          tone="ok"
+          title={`Earliest entry: ${formatDay(found.entry)}`}
+          text={`${counted(days, 'day')}, ${formatRange({
+            from: found.entry,
+            to: found.entry + days - 1,
+          })}.`}
+        >
+          <PillButton
+            compact
+            label="Plan this stay"
+            onPress={() => onPick(found.entry, days)}
+          />
+        </Notice>
+      )}
+      {valid && !found && (
+        <Notice
+          tone="warning"
+          text={`No entry date in the next 12 months allows ${counted(
+            days,
+            'day',
+          )} alongside your plans. The most is ${Math.max(
+            0,
+            ...options.map(option => option.days),
+          )}.`}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,30 @@
+import React from 'react';
+import { Words } from '../../components';
+import { countryName } from '../../core/countries';
+import type { OwnSummary } from '../../core/figures';
+import type { DetailProps } from './detail-props';
+import { StayShares } from './StayShares';
+import { SummaryCard } from './SummaryCard';
+import { UnloggedDates } from './UnloggedDates';
+
+export function OwnRuleDetail({
+  history,
+  summary,
+}: DetailProps<OwnSummary>): React.JSX.Element {
+  const { rule, window } = summary;
+  return (
+    <>
+      <SummaryCard summary={summary} />
+      <Words tone="dim">
+        Counts days in: {rule.countries.map(countryName).join(', ')}.
+      </Words>
+      <StayShares
+        title="Stay by stay"
+        history={history}
+        rule={rule}
+        window={window}
+      />
+      <UnloggedDates history={history} window={window} />
+    </>
+  );
+}

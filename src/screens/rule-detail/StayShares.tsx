@@ -1,0 +1,65 @@
+import React from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { MenuRow, Section, ShortList } from '../../components';
+import { counted, type DayRange } from '../../core/calendar';
+import { countryName } from '../../core/countries';
+import { stayShares, type StayShare } from '../../core/figures';
+import type { History } from '../../core/history';
+import type { Rule } from '../../core/rules';
+import { EXEMPTION_WORDS, spoken, stayDates, unitOf } from '../../core/wording';
+
+interface StaySharesProps {
+  title: string;
+  history: History;
+  rule: Rule;
+  window: DayRange;
+}
+
+function remarksOn({ stay, planned, shared, leftOut }: StayShare): string {
+  const reason = stay.exemption
+    ? `: ${EXEMPTION_WORDS[stay.exemption].label}`
+    : '';
+  return spoken(
+    stayDates(stay),
+    planned > 0 && `${planned} planned`,
+    shared > 0 && `${shared} counted under the stay before`,
+    leftOut > 0 && `${leftOut} left out${reason}`,
+  );
+}
+
+/** The count stay by stay, newest first. */
+export function StayShares({
+  title,
+  history,
+  rule,
+  window,
+}: StaySharesProps): React.JSX.Element {
+  const navigation = useNavigation();
+  const shares = stayShares(history, rule, window).reverse();
+  return (
+    <Section
+      title={title}
+      hint={
+        shares.length === 0
+          ? 'No stay in this period counts toward this rule.'
+          : undefined
+      }
+    >
+      <ShortList
+        items={shares}
+        noun="stays"
+        renderItem={share => (
+          <MenuRow
+            key={share.stay.id}
+            label={countryName(share.stay.countryCode)}
+            value={counted(share.used, unitOf(rule))}
+            hint={remarksOn(share)}
+            onPress={() =>
+              navigation.navigate('StayEditor', { stayId: share.stay.id })
+            }
+          />
+        )}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,67 @@
+import React from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { MenuRow, Section, ShortList } from '../../components';
+import {
+  FIRST_DAY,
+  counted,
+  formatRange,
+  lengthOf,
+  type DayRange,
+} from '../../core/calendar';
+import { unloggedGaps, type History } from '../../core/history';
+import { useStoreValue } from '../../hooks';
+import { selectToday } from '../../redux/selectors';
+
+interface UnloggedDatesProps {
+  history: History;
+  window: DayRange;
+}
+
+export function UnloggedDates({
+  history,
+  window,
+}: UnloggedDatesProps): React.JSX.Element | null {
+  const navigation = useNavigation();
+  // Under a what-if, dates that are still to come are not missing from the log.
+  const past = {
+    from: Math.max(window.from, FIRST_DAY),
+    to: Math.min(window.to, useStoreValue(selectToday)),
+  };
+  if (past.to < past.from) {
+    return null;
+  }
+  const gaps = unloggedGaps(history, past).reverse();
+  const total = gaps.reduce((sum, gap) => sum + lengthOf(gap), 0);
+  if (total === 0) {
+    return (
+      <Section
+        title="No unlogged dates"
+        hint="Every date so far in this period has a stay."
+      />
+    );
+  }
+  return (
+    <Section
+      title={counted(total, 'unlogged date')}
+      hint="A date with no stay counts for nothing, which flatters the figures. Tap a gap to say where you were."
+    >
+      <ShortList
+        items={gaps}
+        noun="gaps"
+        renderItem={gap => (
+          <MenuRow
+            key={gap.from}
+            icon="add"
+            label={formatRange(gap)}
+            value={counted(lengthOf(gap), 'day')}
+            onPress={() =>
+              navigation.navigate('StayEditor', {
+                prefill: { arrival: gap.from, departure: gap.to },
+              })
+            }
+          />
+        )}
+      />
+    </Section>
+  );
+}

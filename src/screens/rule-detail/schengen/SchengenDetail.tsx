@@ -1,0 +1,125 @@
+import React, { useMemo } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import {
+  FactRow,
+  Notice,
+  PillButton,
+  Section,
+  ShortList,
+} from '../../../components';
+import { formatDay, formatRange } from '../../../core/calendar';
+import { countryInSentence } from '../../../core/countries';
+import type { History } from '../../../core/history';
+import {
+  SCHENGEN_LIMIT,
+  earliestEntry,
+  pastOverstays,
+  planEntries,
+  schengenReleases,
+  type SchengenSummary,
+} from '../../../core/schengen';
+import {
+  line,
+  linesOf,
+  releaseWords,
+  tripName,
+  type Line,
+} from '../../../core/wording';
+import type { DetailProps } from '../detail-props';
+import { HowLong } from '../HowLong';
+import { SummaryCard } from '../SummaryCard';
+import { UnloggedDates } from '../UnloggedDates';
+import { WindowDays } from './WindowDays';
+
+function outlookLines(history: History, summary: SchengenSummary): Line[] {
+  const { safeUntil, safeUntilIgnoringPlans, openStay, daysLeft, today } =
+    summary;
+  const { departure, limit } = safeUntil;
+  const full = earliestEntry(planEntries(history, today + 1), SCHENGEN_LIMIT);
+  const ifLeaving = openStay
+    ? `, if you leave ${countryInSentence(openStay.countryCode)} today`
+    : '';
+  return linesOf(
+    departure !== null &&
+      departure - today > Math.max(daysLeft, 0) &&
+      line(
+        'That can be longer than your days left, because old days free up while you are there.',
+        'dim',
+      ),
+    limit.kind === 'trip' &&
+      safeUntilIgnoringPlans !== null &&
+      line(
+        `Without your plans you could stay until ${formatDay(
+          safeUntilIgnoringPlans,
+        )}, but that would break ${tripName(limit.stay)}.`,
+      ),
+    line(
+      full
+        ? `The earliest entry for a full 90 days is ${formatDay(
+            full.entry,
+          )}${ifLeaving}.`
+        : 'Your plans leave no room for a full 90 days in the next 12 months.',
+    ),
+  );
+}
+
+export function SchengenDetail({
+  history,
+  summary,
+}: DetailProps<SchengenSummary>): React.JSX.Element {
+  const navigation = useNavigation();
+  const outlook = useMemo(
+    () => outlookLines(history, summary),
+    [history, summary],
+  );
+  const overstays = useMemo(() => pastOverstays(history).reverse(), [history]);
+  const releases = schengenReleases(history);
+  return (
+    <>
+      <SummaryCard summary={summary} />
+      {overstays.length > 0 && (
+        <Notice
+          tone="danger"
+          title="Your log shows an overstay"
+          text="More than 90 days were used on these dates. If you held a residence permit, mark it on the stay."
+        >
+          <ShortList
+            items={overstays}
+            noun="overstays"
+            renderItem={overstay => (
+              <FactRow
+                key={overstay.from}
+                label={formatRange(overstay)}
+                value={`${overstay.peak} days used`}
+              />
+            )}
+          />
+        </Notice>
+      )}
+      <HowLong summary={summary} more={outlook}>
+        <PillButton
+          label="Plan a trip"
+          onPress={() => navigation.navigate('Planner')}
+        />
+      </HowLong>
+      <WindowDays history={history} window={summary.window} />
+      <Section
+        title="When days free up"
+        hint={
+          releases.length === 0
+            ? 'No days are used, so there are none to free up.'
+            : 'Each used day comes back 180 days later. The next reset is the first date on which your count falls.'
+        }
+      >
+        <ShortList
+          items={releases}
+          noun="dates that free up"
+          renderItem={release => (
+            <FactRow key={release.used.from} {...releaseWords(release)} />
+          )}
+        />
+      </Section>
+      <UnloggedDates history={history} window={summary.window} />
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import React, { useState } from 'react';
+import {
+  Column,
+  MenuRow,
+  Panel,
+  Section,
+  Words,
+  YearSwitcher,
+} from '../../../components';
+import { counted, formatRange, formatTaxYear } from '../../../core/calendar';
+import { ukYear, type UkSummary } from '../../../core/uk-srt';
+import {
+  priorResidenceOrigin,
+  priorResidenceQuestion,
+  ukYearLines,
+} from '../../../core/wording';
+import { useStoreValue } from '../../../hooks';
+import { selectUkAnswers } from '../../../redux/selectors';
+import type { DetailProps } from '../detail-props';
+import { HowLong } from '../HowLong';
+import { PriorResidenceAnswer } from '../PriorResidenceAnswer';
+import { StayShares } from '../StayShares';
+import { SummaryCard } from '../SummaryCard';
+import { UkThresholdSheet } from '../UkThresholdSheet';
+import { UnloggedDates } from '../UnloggedDates';
+import { YearVerdict } from '../YearVerdict';
+import { MidnightScale } from './MidnightScale';
+import { UkTies } from './UkTies';
+
+const STANDING_TONES = {
+  overseas: 'ok',
+  ties: 'warning',
+  automatic_uk: 'danger',
+} as const;
+
+export function UkDetail({
+  history,
+  summary,
+}: DetailProps<UkSummary>): React.JSX.Element {
+  const [step, setStep] = useState(0);
+  const [choosing, setChoosing] = useState(false);
+  const { rule } = summary;
+  const taxYear = summary.year.taxYear + step;
+  const year = ukYear(history, useStoreValue(selectUkAnswers), taxYear);
+  const { tense, window, prior, overseasThreshold } = year;
+  const figures = tense === 'future' ? year.withPlans : year.soFar;
+  return (
+    <>
+      <Column gap="none">
+        <YearSwitcher
+          year={taxYear}
+          name={formatTaxYear}
+          onChange={other => setStep(other - summary.year.taxYear)}
+        />
+        <Words centred variant="caption" tone="dim">
+          Tax year, {formatRange(window)}
+        </Words>
+      </Column>
+      {tense === 'current' ? (
+        <SummaryCard summary={summary} />
+      ) : (
+        <YearVerdict
+          headline={counted(
+            figures.days,
+            tense === 'future' ? 'planned midnight' : 'midnight',
+          )}
+          lines={ukYearLines(year)}
+        />
+      )}
+      <Section
+        title="The two thresholds"
+        hint="A day counts when you are in the UK at the midnight that ends it. Staying under the overseas threshold all year meets an automatic overseas test."
+      >
+        <Panel>
+          <MidnightScale
+            days={figures.days}
+            overseasThreshold={overseasThreshold}
+            tone={STANDING_TONES[figures.standing]}
+          />
+        </Panel>
+      </Section>
+      <Section
+        title="Prior residence"
+        hint="It sets the overseas threshold: 16 days with it, and 46 without."
+      >
+        <Words strong>{priorResidenceQuestion(taxYear)}</Words>
+        <Words>{priorResidenceOrigin(prior)}</Words>
+        {prior.source.kind !== 'log' && (
+          <PriorResidenceAnswer taxYear={taxYear} />
+        )}
+      </Section>
+      {tense === 'current' && (
+        <HowLong summary={summary}>
+          <MenuRow
+            label="Threshold for the card"
+            value={`Under ${rule.limitDays} days`}
+            onPress={() => setChoosing(true)}
+          />
+        </HowLong>
+      )}
+      <StayShares
+        title="Midnights, stay by stay"
+        history={history}
+        rule={rule}
+        window={window}
+      />
+      <UkTies history={history} year={year} figures={figures} />
+      <UnloggedDates history={history} window={window} />
+      {choosing && (
+        <UkThresholdSheet rule={rule} onClose={() => setChoosing(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import React from 'react';
+import {
+  Column,
+  FactRow,
+  Glyph,
+  Notice,
+  Panel,
+  Row,
+  Section,
+  Table,
+  Words,
+} from '../../../components';
+import {
+  SPT_MINIMUM_DAYS,
+  SPT_TOTAL,
+  SPT_WEIGHTS_IN_SIXTHS,
+  type SptFigures,
+} from '../../../core/us-spt';
+import { mixedFraction, whyFractionsDecide } from '../../../core/wording';
+
+function Condition({
+  text,
+  holds,
+  figure,
+}: {
+  text: string;
+  holds: boolean;
+  figure: string;
+}): React.JSX.Element {
+  const tone = holds ? 'warning' : 'dim';
+  return (
+    <Row accessible top>
+      <Glyph name={holds ? 'check' : 'close'} size={20} tone={tone} />
+      <Column grow gap="none">
+        <Words>{text}</Words>
+        <Words strong tone={tone}>
+          {holds ? 'Holds' : 'Does not hold'}: {figure}
+        </Words>
+      </Column>
+    </Row>
+  );
+}
+
+interface SptWorkingProps {
+  year: number;
+  figures: SptFigures;
+}
+
+export function SptWorking({
+  year,
+  figures,
+}: SptWorkingProps): React.JSX.Element {
+  const { days, sixths, floored, totalReached, minimumReached } = figures;
+  const why = whyFractionsDecide(figures);
+  const rows = SPT_WEIGHTS_IN_SIXTHS.map((weight, back) => [
+    `${year - back}`,
+    `${days[back]}`,
+    mixedFraction(weight),
+    mixedFraction(days[back] * weight),
+  ]);
+  return (
+    <>
+      <Section
+        title="The weighted total"
+        hint="Days in earlier years count for less."
+      >
+        <Panel>
+          <Table
+            label="Days by year"
+            columns={['Year', 'Days', 'Weight', 'Counts as']}
+            rows={rows}
+          />
+          <FactRow
+            label="Exact total, which decides"
+            value={mixedFraction(sixths)}
+          />
+          <FactRow
+            label="Floored (each year rounded down)"
+            value={`${floored}`}
+          />
+        </Panel>
+        {why && <Notice text={why} />}
+      </Section>
+      <Section
+        title="The two conditions"
+        hint="The test is met only when both hold. You are then generally taxed as a US resident."
+      >
+        <Condition
+          text={`A weighted total of ${SPT_TOTAL} or more`}
+          holds={totalReached}
+          figure={mixedFraction(sixths)}
+        />
+        <Condition
+          text={`At least ${SPT_MINIMUM_DAYS} days in ${year}`}
+          holds={minimumReached}
+          figure={`${days[0]}`}
+        />
+      </Section>
+    </>
+  );
+}
