@@ -1,11 +1,17 @@
-import { counted, formatDay, formatTaxYear, taxYearOf } from '../calendar';
+import {
+  counted,
+  formatDay,
+  formatTaxYear,
+  taxYearOf,
+  type Day,
+} from '../calendar';
 import { countryName } from '../countries';
 import type { OutlookDay } from '../figures';
 import type { History } from '../history';
 import { isOwnRule, type Rule } from '../rules';
-import { AUTOMATIC_UK_DAYS } from '../uk-srt';
+import { daysLeftCaption, purposeOf, statusLine, tripName } from '../wording';
 import type { AlertText } from './alert';
-import { lastDayFrom } from './last-day';
+import { lastDayFrom, type LastDay } from './last-day';
 
 /** A typed name stays off the lock screen, so its countries stand for it. */
 function subjectOf(rule: Rule): string {
@@ -18,21 +24,11 @@ function subjectOf(rule: Rule): string {
   return `${countryName(first)} ${noun}${more}`;
 }
 
-function headlineOf({ kind, limitDays }: Rule, daysLeft: number): string {
-  const isUkTest = kind === 'uk_srt' && limitDays === AUTOMATIC_UK_DAYS;
-  const days = counted(Math.abs(daysLeft), 'day');
-  if (daysLeft === 0) {
-    return 'Limit reached';
-  }
-  if (daysLeft < 0) {
-    return isUkTest || kind === 'us_spt' ? 'Test met' : `Over by ${days}`;
-  }
-  if (kind === 'uk_srt') {
-    return `${days} before ${
-      isUkTest ? 'the automatic UK test' : 'your threshold'
-    }`;
-  }
-  return kind === 'watchlist' ? `${days} until ${limitDays}` : `${days} left`;
+function headlineOf(rule: Rule, reading: OutlookDay): string {
+  const { daysLeft } = reading;
+  return daysLeft > 0
+    ? `${daysLeft} ${daysLeftCaption(rule, daysLeft)}`
+    : statusLine(rule, reading).text;
 }
 
 function countOf({ kind, limitDays }: Rule, { day, used }: OutlookDay): string {
@@ -46,31 +42,34 @@ function countOf({ kind, limitDays }: Rule, { day, used }: OutlookDay): string {
     : `${used} of ${counted(limitDays, 'day')} used ${by}.`;
 }
 
+function deadlineOf(rule: Rule, day: Day, lastDay: LastDay): string {
+  const { departure, limit, staying } = lastDay;
+  const date = formatDay(departure);
+  const stay = `stay from ${formatDay(day + 1)}`;
+  const purpose = purposeOf(rule, limit);
+  if (limit.kind === 'horizon') {
+    return '';
+  }
+  if (rule.kind === 'uk_srt') {
+    return `${staying ? 'Leave' : `A ${stay} must end`} by ${date} ${purpose}.`;
+  }
+  if (!staying && departure <= day) {
+    return `No room for a ${stay}.`;
+  }
+  const lead = staying ? 'Last safe day' : `Last safe day of a ${stay}`;
+  return `${lead}: ${date}${limit.kind === 'trip' ? `, ${purpose}` : ''}.`;
+}
+
 function adviceOn(history: History, rule: Rule, reading: OutlookDay): string {
   const { day, daysLeft } = reading;
   if (daysLeft < (rule.kind === 'watchlist' ? 1 : 0)) {
-    return 'Check that your stays are right.';
+    return '';
   }
-  const { departure, staying, trip, keepsTrip } = lastDayFrom(
-    history,
-    rule,
-    day,
-  );
-  const sentences: string[] = [];
-  if (departure !== null && (staying || departure > day + 1 || daysLeft > 0)) {
-    const date = formatDay(departure);
-    const lead = staying ? '' : `If you are there from ${formatDay(day + 1)}. `;
-    sentences.push(
-      rule.kind === 'uk_srt'
-        ? `${lead}Leave by ${date} to stay under ${rule.limitDays}.`
-        : `${lead}Last safe day: ${date}.`,
-    );
-  }
-  if (trip) {
-    const named = `your trip from ${formatDay(trip.arrival)} over the limit`;
-    sentences.push(`Staying ${keepsTrip ? 'longer' : 'on'} puts ${named}.`);
-  }
-  return sentences.join(' ');
+  const lastDay = lastDayFrom(history, rule, day);
+  const deadline = deadlineOf(rule, day, lastDay);
+  return lastDay.lostTrip
+    ? `${deadline} This stay already breaks ${tripName(lastDay.lostTrip)}.`
+    : deadline;
 }
 
 export function limitText(
@@ -80,7 +79,7 @@ export function limitText(
 ): AlertText {
   const advice = adviceOn(history, rule, reading);
   return {
-    title: `${subjectOf(rule)}: ${headlineOf(rule, reading.daysLeft)}`,
+    title: `${subjectOf(rule)}: ${headlineOf(rule, reading)}`,
     body: `${advice} ${countOf(rule, reading)}`.trim(),
   };
 }

@@ -5,13 +5,12 @@ import {
   type DeviceState,
   type RulePlan,
 } from '../../core/alerts';
-import { indexHistory } from '../../core/history';
-import { readDocumentExpiries } from '../../services/vault/document-table';
 import { alertsChanged, ruleSaved } from '../reducers';
+import { selectHistory } from '../selectors';
 import type { Thunk, Watcher } from '../types';
 
 /** About a frame's work on decades of history. */
-const RULES_PER_SLICE = 6;
+const RULES_PER_SLICE = 10;
 
 const letScreenDraw = (): Promise<void> =>
   new Promise(resolve => setTimeout(resolve, 0));
@@ -25,12 +24,12 @@ const reconcile = (): Thunk => async (dispatch, getState, services) => {
   }
   const [stored, documents, pendingIds] = await Promise.all([
     alertLog.read(database),
-    readDocumentExpiries(database),
+    services.vault.readExpiries(),
     notifier.pendingIds(),
   ]);
   const { rules, settings, ukAnswers } = getState();
   const { notifyLimits, notifyDocs, docLeadDays } = settings;
-  const history = indexHistory(getState().stays, getState().session.today);
+  const history = selectHistory(getState());
   const now = clock.now();
   const device: DeviceState = {
     now,

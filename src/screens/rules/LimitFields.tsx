@@ -28,6 +28,11 @@ const WINDOWS: Option<RuleForm['windowType']>[] = [
   },
 ];
 
+/** Their errors can be mended from another field. */
+const RECHECK_WINDOW: { deps: (keyof RuleForm)[] } = {
+  deps: ['rollingDays', 'fixedStart', 'fixedEnd'],
+};
+
 interface LimitFieldsProps {
   control: Control<RuleForm, unknown, RuleDraft>;
 }
@@ -44,6 +49,7 @@ export function LimitFields({ control }: LimitFieldsProps): React.JSX.Element {
     <Controller
       control={control}
       name={name}
+      rules={RECHECK_WINDOW}
       render={({ field, fieldState }) => {
         const shown = { label, hint, error: fieldState.error?.message };
         return name === 'fixedStart' || name === 'fixedEnd' ? (
@@ -61,6 +67,7 @@ export function LimitFields({ control }: LimitFieldsProps): React.JSX.Element {
       <Controller
         control={control}
         name="windowType"
+        rules={RECHECK_WINDOW}
         render={({ field: { value, onChange } }) => (
           <OptionField
             label="Window"

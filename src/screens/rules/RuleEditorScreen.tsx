@@ -112,7 +112,7 @@ export function RuleEditorScreen({
           <TextField
             {...field}
             label="Name"
-            placeholder="Thailand tax residence"
+            placeholder="For example, Thai visa"
             error={fieldState.error?.message}
           />
         )}

@@ -1,6 +1,8 @@
 import React from 'react';
+import { StyleSheet } from 'react-native';
 import { useNavigation } from '@react-navigation/native';
 import {
+  Column,
   ErrorLine,
   FloatingAddButton,
   Page,
@@ -12,6 +14,7 @@ import { isOwnRule, type Rule } from '../../core/rules';
 import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
 import { selectRules } from '../../redux/selectors';
 import { adjustRule } from '../../redux/thunks/rule-thunks';
+import { SPACE } from '../../themes';
 import { RuleRow } from './RuleRow';
 
 export function RulesScreen(): React.JSX.Element {
@@ -42,7 +45,13 @@ export function RulesScreen(): React.JSX.Element {
     <Page
       inTabs
       title="Rules"
-      footer={task.error && <ErrorLine message={task.error} />}
+      banner={
+        task.error && (
+          <Column style={styles.error}>
+            <ErrorLine message={task.error} />
+          </Column>
+        )
+      }
       floating={<FloatingAddButton label="Add a rule" onPress={add} />}
     >
       <Section
@@ -71,3 +80,7 @@ export function RulesScreen(): React.JSX.Element {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
+});
