@@ -19,6 +19,7 @@ import {
   stay,
 } from '../../support/app';
 
+const HOUR = 3_600_000;
 const WARNING = 'Schengen 90/180: 10 days left';
 const LIMIT = 'Schengen 90/180: Limit reached';
 const BOTH = [`2027-03-21 09:00 ${WARNING}`, `2027-03-31 09:00 ${LIMIT}`];
@@ -160,7 +161,7 @@ test('open at midnight, the app warns then and not again', async () => {
 });
 
 test('an alarm that is running late is shown on opening, once', async () => {
-  phone.__set({ lateByMs: 3_600_000 });
+  phone.__set({ lateByMs: HOUR });
   await inFrance();
   await comeBackAt('2027-03-21T09:30');
   await comeBackAt('2027-03-21T11:00');
@@ -174,6 +175,20 @@ test('the date going back a day, as on a flight west, repeats nothing', async ()
   await comeBackAt('2027-03-21T10:00');
   expect(delivered()).toEqual([BOTH[0]]);
   expect(pending()).toEqual([BOTH[1]]);
+});
+
+test('the alarms move with the time zone', async () => {
+  await inFrance();
+  const before = phone.__pending().map(({ at }) => at);
+  // Jest cannot change the zone of a running process.
+  const days = require('../../../src/core/calendar/days');
+  const { localTimeOn } = days;
+  const zone = jest
+    .spyOn(days, 'localTimeOn')
+    .mockImplementation((day, hour) => localTimeOn(day, hour) + 5 * HOUR);
+  await comeBackAt('2027-01-07');
+  zone.mockRestore();
+  expect(phone.__pending().map(({ at }) => at - 5 * HOUR)).toEqual(before);
 });
 
 test('a clock that was wrong by months does not cost the real alerts', async () => {

@@ -1,0 +1,63 @@
+// Notifee picks its platform on import, so each test loads it afresh.
+function onAndroid(version = 34) {
+  jest.resetModules();
+  const { PermissionsAndroid, Platform } = require('react-native');
+  Object.defineProperties(Platform, {
+    OS: { value: 'android' },
+    Version: { value: version },
+  });
+  const phone = require('@notifee/react-native');
+  return {
+    ...require('../../../src/services/notifications/notifee-service'),
+    phone,
+    request: jest.spyOn(PermissionsAndroid, 'request'),
+    openSettings: jest.spyOn(phone.__native, 'openNotificationSettings'),
+  };
+}
+
+const source = { sourceType: 'rule', sourceId: 'schengen' };
+const alert = { ...source, id: 'a', title: 'Title', body: 'Body' };
+
+test("an alert passes Notifee's checks, with an inexact alarm", async () => {
+  const { notifier, phone } = onAndroid();
+  await notifier.schedule(alert, Date.now() + 60_000);
+  expect(phone.__pending()).toMatchObject([
+    {
+      android: { channelId: 'alerts', smallIcon: 'ic_stat_days' },
+      trigger: {
+        alarmManager: { type: phone.AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    },
+  ]);
+  await notifier.unschedule('a');
+  expect(await notifier.pendingIds()).toEqual([]);
+  await expect(notifier.schedule(alert, Date.now())).rejects.toThrow('future');
+});
+
+test('a blocked channel counts as not allowed', async () => {
+  const { notifier, phone } = onAndroid();
+  expect(await notifier.isAllowed()).toBe(true);
+  phone.__set({ channelBlocked: true });
+  expect(await notifier.isAllowed()).toBe(false);
+});
+
+test.each([
+  [34, 'denied', 0],
+  [34, 'never_ask_again', 1],
+  [31, 'denied', 1],
+])(
+  'API %i answering %s opens settings %i times',
+  async (api, answer, times) => {
+    const { notifier, phone, request, openSettings } = onAndroid(api);
+    phone.__set({ permission: 'denied' });
+    request.mockResolvedValue(answer);
+    await notifier.askOrOpenSettings();
+    expect(openSettings).toHaveBeenCalledTimes(times);
+  },
+);
+
+test('the tap that launched the app is reported', async () => {
+  const { notifier, phone } = onAndroid();
+  phone.__set({ launchedBy: { data: source } });
+  expect(await new Promise(notifier.watchTaps)).toEqual(source);
+});
