@@ -1,20 +1,16 @@
 import { formatDay, formatRange } from '../calendar';
 import { countryName } from '../countries';
-import type { Exemption } from '../stays';
-import { DISCLAIMER_LINE, DISCLAIMER_POINTS } from '../wording';
+import {
+  DISCLAIMER_LINE,
+  DISCLAIMER_POINTS,
+  EXEMPTION_WORDS,
+} from '../wording';
 import {
   talliesByCountry,
   type DayTally,
   type Extract,
   type ExtractRow,
 } from './extract';
-
-const EXEMPTION_NAMES: Readonly<Record<Exemption, string>> = {
-  permit: 'Residence permit or long-stay visa',
-  us_excluded: 'Excluded US days',
-  uk_transit: 'UK transit',
-  uk_exceptional: 'UK exceptional circumstances',
-};
 
 const STYLE = `
 @page { size: A4; margin: 14mm; }
@@ -46,7 +42,7 @@ function stayRow(row: ExtractRow): string {
   const { countryCode, arrival, departure, exemption, note } = row.stay;
   const open = row.planned > 0 ? 'Not set' : 'Still there';
   const remarks = [
-    exemption && `<i>${EXEMPTION_NAMES[exemption]}.</i>`,
+    exemption && `<i>${EXEMPTION_WORDS[exemption].label}.</i>`,
     escaped(note),
   ];
   return `<tr><td>${escaped(countryName(countryCode))}</td><td>${formatDay(

@@ -1,4 +1,4 @@
-import { formatDay, formatRange, type Day } from '../calendar';
+import type { Day } from '../calendar';
 import { countryName } from '../countries';
 import {
   clashesInBatch,
@@ -6,6 +6,7 @@ import {
   type Clash,
   type StayDraft,
 } from '../stays';
+import { stayDates } from '../wording';
 import { shortened } from './cell-text';
 import { Fault } from './row-reader';
 import type { SheetRow } from './rows';
@@ -27,12 +28,6 @@ export interface ImportPlan {
 
 const MAX_VALUE_LENGTH = 160;
 
-export function describeDates({ arrival, departure }: StayDraft): string {
-  return departure === null
-    ? `since ${formatDay(arrival)}`
-    : formatRange({ from: arrival, to: departure });
-}
-
 function problemIn({ number, cells }: SheetRow, cause: string): RowProblem {
   const value = shortened(cells.filter(Boolean).join(' | '), MAX_VALUE_LENGTH);
   return { row: number, value, cause };
@@ -46,7 +41,7 @@ function causeOf(
   if (kind === 'duplicate') {
     return `It repeats ${where}.`;
   }
-  const rival = `${where} (${countryName(other.countryCode)}, ${describeDates(
+  const rival = `${where} (${countryName(other.countryCode)}, ${stayDates(
     other,
   )})`;
   return stay.departure === null

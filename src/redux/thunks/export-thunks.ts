@@ -1,8 +1,8 @@
 import { isoOf, type DayRange } from '../../core/calendar';
 import { Refusal } from '../../core/errors';
 import { csvOf, extractOf, reportOf } from '../../core/export';
-import { indexHistory } from '../../core/history';
 import { EXPORT_NAME_PREFIX } from '../../services/share/outbox';
+import { selectHistory } from '../selectors';
 import type { Thunk } from '../types';
 
 export type ExportFormat = 'csv' | 'pdf';
@@ -11,13 +11,12 @@ export type ExportFormat = 'csv' | 'pdf';
 export const exportHistory =
   (range: DayRange, format: ExportFormat): Thunk<Promise<boolean>> =>
   async (_dispatch, getState, { transfer }) => {
-    const { settings, stays, session } = getState();
-    if (!settings.isPro) {
+    if (!getState().settings.isPro) {
       throw new Refusal(
         'Export is part of the upgrade. Buy or restore it in Settings.',
       );
     }
-    const extract = extractOf(indexHistory(stays, session.today), range);
+    const extract = extractOf(selectHistory(getState()), range);
     const title = `${EXPORT_NAME_PREFIX}${isoOf(range.from)}-to-${isoOf(
       range.to,
     )}`;

@@ -1,11 +1,9 @@
 import React, { useMemo } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { ErrorLine, Notice, Page, PillButton } from '../../components';
+import { ErrorLine, ListPage, Notice, PillButton } from '../../components';
 import { counted } from '../../core/calendar';
 import { planImport, type ImportPlan, type ReadRow } from '../../core/import';
 import { useStoreValue, type Task } from '../../hooks';
 import { selectStays, selectToday } from '../../redux/selectors';
-import { SPACE } from '../../themes';
 import { PreviewLine, type Line } from './PreviewLine';
 
 interface ImportPreviewProps {
@@ -82,8 +80,9 @@ export function ImportPreview({
   const lines = useMemo(() => linesOf(plan, added !== null), [plan, added]);
   const count = plan.toAdd.length;
   return (
-    <Page
-      fixed
+    <ListPage
+      // Starts again at the top, where the result of the save is.
+      key={String(added)}
       title="Import stays"
       onBack={onBack}
       footer={
@@ -96,23 +95,16 @@ export function ImportPreview({
           />
         </>
       }
+      list={{
+        data: lines,
+        // Nothing in the list takes the focus, so a keyboard needs this to scroll.
+        tabIndex: 0,
+        ItemSeparatorComponent: null,
+        keyExtractor: (_, index) => String(index),
+        renderItem: ({ item }) => <PreviewLine line={item} today={today} />,
+      }}
     >
-      <FlatList
-        // Starts again at the top, where the result of the save is.
-        key={String(added)}
-        tabIndex={0}
-        data={lines}
-        initialNumToRender={14}
-        windowSize={5}
-        contentContainerStyle={styles.list}
-        keyExtractor={(_, index) => String(index)}
-        ListHeaderComponent={<Outcome plan={plan} added={added} />}
-        renderItem={({ item }) => <PreviewLine line={item} today={today} />}
-      />
-    </Page>
+      <Outcome plan={plan} added={added} />
+    </ListPage>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { paddingHorizontal: SPACE.gutter, paddingVertical: SPACE.small },
-});

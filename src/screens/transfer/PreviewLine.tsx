@@ -1,9 +1,10 @@
 import React, { memo } from 'react';
 import { Column, Flag, Heading, Row, Words } from '../../components';
-import { counted, lengthOf, type Day } from '../../core/calendar';
+import type { Day } from '../../core/calendar';
 import { countryName } from '../../core/countries';
-import { describeDates, type RowProblem } from '../../core/import';
-import { datesOf, type StayDraft } from '../../core/stays';
+import type { RowProblem } from '../../core/import';
+import type { StayDraft } from '../../core/stays';
+import { EXEMPTION_WORDS, stayDates, stayLength } from '../../core/wording';
 import { SPACE, themedStyles } from '../../themes';
 
 /** A string is a heading. */
@@ -15,11 +16,9 @@ interface PreviewLineProps {
 }
 
 function remarksOn(stay: StayDraft, today: Day): string {
-  const planned = stay.arrival > today;
   return [
-    planned && 'Planned',
-    stay.departure === null && (planned ? 'No departure' : 'Still there'),
-    stay.exemption !== null && 'With an exemption',
+    stay.arrival > today && 'Planned',
+    stay.exemption && EXEMPTION_WORDS[stay.exemption].label,
     stay.note.trim(),
   ]
     .filter(Boolean)
@@ -49,11 +48,9 @@ function LineView({ line, today }: PreviewLineProps): React.JSX.Element {
       <Column grow gap="none">
         <Row wrap spread gap="tight">
           <Words variant="row">{countryName(line.countryCode)}</Words>
-          <Words tone="dim">
-            {counted(lengthOf(datesOf(line, today)), 'day')}
-          </Words>
+          <Words tone="dim">{stayLength(line, today)}</Words>
         </Row>
-        <Words>{describeDates(line)}</Words>
+        <Words>{stayDates(line)}</Words>
         {remarks !== '' && (
           <Words variant="caption" tone="dim" numberOfLines={1}>
             {remarks}
@@ -67,7 +64,7 @@ function LineView({ line, today }: PreviewLineProps): React.JSX.Element {
 export const PreviewLine = memo(LineView);
 
 const useStyles = themedStyles(palette => ({
-  heading: { marginTop: SPACE.field },
+  heading: { marginTop: SPACE.medium },
   line: {
     paddingVertical: SPACE.medium,
     borderBottomWidth: 1,
