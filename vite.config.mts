@@ -53,6 +53,14 @@ export default defineConfig({
     outDir: '../dist',
     emptyOutDir: true,
     chunkSizeWarningLimit: 4000,
-    rolldownOptions: { checks: { pluginTimings: false } },
+    rolldownOptions: {
+      // Expo's web code sets off warnings that nothing here can mend.
+      onwarn: (warning, warn) => {
+        if (!/node_modules\/expo/.test(warning.message)) {
+          warn(warning);
+        }
+      },
+      checks: { pluginTimings: false },
+    },
   },
 });

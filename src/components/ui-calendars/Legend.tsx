@@ -15,7 +15,7 @@ interface LegendProps {
 
 export function Legend({ entries }: LegendProps): React.JSX.Element {
   return (
-    <Row wrap gap="tight" style={styles.legend}>
+    <Row wrap gap="tight">
       {entries.map(({ label, swatch }) => (
         <Row key={label} gap="tight" style={styles.entry}>
           <View style={[styles.swatch, swatch]} />
@@ -29,7 +29,6 @@ export function Legend({ entries }: LegendProps): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACE.medium },
-  entry: { maxWidth: '100%' },
+  entry: { maxWidth: '100%', paddingRight: SPACE.small },
   swatch: { width: 14, height: 14, borderRadius: 4 },
 });

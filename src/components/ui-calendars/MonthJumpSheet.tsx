@@ -4,7 +4,6 @@ import {
   LAST_YEAR,
   MONTH_NAMES,
   partsOf,
-  shortMonthName,
   validDay,
   type Day,
 } from '../../core/calendar';
@@ -52,8 +51,7 @@ export function MonthJumpSheet({
         {MONTH_NAMES.map((name, index) => (
           <Chip
             key={name}
-            label={shortMonthName(index + 1)}
-            spokenLabel={name}
+            label={name}
             onPress={() =>
               pick(
                 /^\d{4}$/.test(year)

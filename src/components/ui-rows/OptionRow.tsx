@@ -1,4 +1,5 @@
 import React from 'react';
+import { View } from 'react-native';
 import { HEIGHT, RADIUS, SPACE, themedStyles } from '../../themes';
 import { Tappable } from '../ui-buttons';
 import { Glyph } from '../ui-images';
@@ -49,7 +50,11 @@ export function OptionRow({
           </Words>
         ) : null}
       </Column>
-      {selected && <Glyph name="check" tone="ok" />}
+      {selected ? (
+        <Glyph name="check" tone="ok" />
+      ) : (
+        boxed && <View style={styles.ring} />
+      )}
     </Tappable>
   );
 }
@@ -63,6 +68,13 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: SPACE.medium,
     paddingVertical: SPACE.small,
     borderRadius: RADIUS.item,
+  },
+  ring: {
+    width: 22,
+    height: 22,
+    borderRadius: RADIUS.pill,
+    borderWidth: 1.5,
+    borderColor: palette.textDim,
   },
   boxed: { borderWidth: 1, borderColor: palette.divider },
   selected: {

@@ -9,7 +9,7 @@ import { line, linesOf, type Line } from './line';
 
 /** Which of the three outcomes holds. It never says "not resident". */
 export function ukStanding(
-  { standing, fewestTies }: UkFigures,
+  { days, standing, fewestTies }: UkFigures,
   overseasThreshold: number,
 ): Line {
   if (standing === 'automatic_uk') {
@@ -19,7 +19,11 @@ export function ukStanding(
     );
   }
   return fewestTies === null
-    ? line(`Under the overseas threshold of ${overseasThreshold} days`)
+    ? line(
+        `Under the overseas threshold of ${overseasThreshold} days, with ${
+          overseasThreshold - 1 - days
+        } to spare`,
+      )
     : line(
         `Depends on your ties: ${counted(
           fewestTies,

@@ -2,6 +2,7 @@ import React from 'react';
 import { Words } from '../../components';
 import { countryName } from '../../core/countries';
 import type { OwnSummary } from '../../core/figures';
+import { Answer } from './Answer';
 import type { DetailProps } from './detail-props';
 import { StayShares } from './StayShares';
 import { SummaryCard } from './SummaryCard';
@@ -14,7 +15,9 @@ export function OwnRuleDetail({
   const { rule, window } = summary;
   return (
     <>
-      <SummaryCard summary={summary} />
+      <Answer>
+        <SummaryCard summary={summary} />
+      </Answer>
       <Words tone="dim">
         Counts days in: {rule.countries.map(countryName).join(', ')}.
       </Words>

@@ -1,12 +1,12 @@
 import React, { memo, useEffect, useMemo } from 'react';
-import { Column, Page } from '../../components';
+import { Page } from '../../components';
 import { ruleSummary } from '../../core/figures';
 import type { History } from '../../core/history';
 import { isOwnRule, type Rule } from '../../core/rules';
 import { useStoreValue } from '../../hooks';
 import { selectRules, selectUkAnswers } from '../../redux/selectors';
 import type { RouteProps } from '../../types/routes';
-import { EstimateLink } from '../legal/EstimateLink';
+
 import { OwnRuleActions } from '../rules/OwnRuleActions';
 import { AboutRule } from './AboutRule';
 import { OwnRuleDetail } from './OwnRuleDetail';
@@ -70,10 +70,7 @@ export function RuleDetailScreen({
         )
       }
     >
-      <Column gap="none">
-        <WhatIfControls whatIf={whatIf} />
-        <EstimateLink />
-      </Column>
+      <WhatIfControls whatIf={whatIf} />
       <Working history={whatIf.history} rule={rule} />
       {isOwnRule(rule) && <OwnRuleActions rule={rule} />}
       <AboutRule kind={rule.kind} />

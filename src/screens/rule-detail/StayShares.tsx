@@ -6,7 +6,7 @@ import { countryName } from '../../core/countries';
 import { stayShares, type StayShare } from '../../core/figures';
 import type { History } from '../../core/history';
 import type { Rule } from '../../core/rules';
-import { EXEMPTION_WORDS, spoken, stayDates, unitOf } from '../../core/wording';
+import { EXEMPTION_WORDS, stayDates, unitOf } from '../../core/wording';
 
 interface StaySharesProps {
   title: string;
@@ -19,12 +19,14 @@ function remarksOn({ stay, planned, shared, leftOut }: StayShare): string {
   const reason = stay.exemption
     ? `: ${EXEMPTION_WORDS[stay.exemption].label}`
     : '';
-  return spoken(
+  return [
     stayDates(stay),
     planned > 0 && `${planned} planned`,
     shared > 0 && `${shared} counted under the stay before`,
     leftOut > 0 && `${leftOut} left out${reason}`,
-  );
+  ]
+    .filter(Boolean)
+    .join('; ');
 }
 
 /** The count stay by stay, newest first. */

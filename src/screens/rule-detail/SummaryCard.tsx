@@ -29,7 +29,7 @@ function CitizenOffer({
       </Words>
       <LinkButton
         label="Switch this rule off"
-        spokenLabel={`Switch off ${rule.name}`}
+        spokenLabel={`Switch this rule off: ${rule.name}`}
         onPress={() =>
           task.run(() => dispatch(adjustRule(rule.id, { enabled: false })))
         }

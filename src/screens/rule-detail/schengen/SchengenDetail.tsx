@@ -25,6 +25,9 @@ import {
   tripName,
   type Line,
 } from '../../../core/wording';
+import { useStoreValue } from '../../../hooks';
+import { selectToday } from '../../../redux/selectors';
+import { Answer } from '../Answer';
 import type { DetailProps } from '../detail-props';
 import { HowLong } from '../HowLong';
 import { SummaryCard } from '../SummaryCard';
@@ -73,15 +76,22 @@ export function SchengenDetail({
     [history, summary],
   );
   const overstays = useMemo(() => pastOverstays(history).reverse(), [history]);
+  const actualToday = useStoreValue(selectToday);
   const releases = schengenReleases(history);
   return (
     <>
-      <SummaryCard summary={summary} />
+      <Answer>
+        <SummaryCard summary={summary} />
+      </Answer>
       {overstays.length > 0 && (
         <Notice
           tone="danger"
-          title="Your log shows an overstay"
-          text="More than 90 days were used on these dates. If you held a residence permit, mark it on the stay."
+          title={
+            overstays[overstays.length - 1].from > actualToday
+              ? 'This would be an overstay'
+              : 'Your log shows an overstay'
+          }
+          text="More than 90 days are used on these dates. If a residence permit covers them, mark it on the stay."
         >
           <ShortList
             items={overstays}
@@ -108,7 +118,7 @@ export function SchengenDetail({
         hint={
           releases.length === 0
             ? 'No days are used, so there are none to free up.'
-            : 'Each used day comes back 180 days later. The next reset is the first date on which your count falls.'
+            : 'Each used day comes back 180 days later. The next reset is the first date on which your count falls, so planned days can put it later.'
         }
       >
         <ShortList

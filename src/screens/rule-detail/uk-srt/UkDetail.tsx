@@ -16,6 +16,7 @@ import {
 } from '../../../core/wording';
 import { useStoreValue } from '../../../hooks';
 import { selectUkAnswers } from '../../../redux/selectors';
+import { Answer } from '../Answer';
 import type { DetailProps } from '../detail-props';
 import { HowLong } from '../HowLong';
 import { PriorResidenceAnswer } from '../PriorResidenceAnswer';
@@ -56,17 +57,19 @@ export function UkDetail({
           Tax year, {formatRange(window)}
         </Words>
       </Column>
-      {tense === 'current' ? (
-        <SummaryCard summary={summary} />
-      ) : (
-        <YearVerdict
-          headline={counted(
-            figures.days,
-            tense === 'future' ? 'planned midnight' : 'midnight',
-          )}
-          lines={ukYearLines(year)}
-        />
-      )}
+      <Answer>
+        {tense === 'current' ? (
+          <SummaryCard summary={summary} />
+        ) : (
+          <YearVerdict
+            headline={counted(
+              figures.days,
+              tense === 'future' ? 'planned midnight' : 'midnight',
+            )}
+            lines={ukYearLines(year)}
+          />
+        )}
+      </Answer>
       <Section
         title="The two thresholds"
         hint="A day counts when you are in the UK at the midnight that ends it. Staying under the overseas threshold all year meets an automatic overseas test."

@@ -3,6 +3,7 @@ import { Lines, Notice, Section, YearSwitcher } from '../../../components';
 import { counted } from '../../../core/calendar';
 import { SPT_TOTAL, sptYear, type SptSummary } from '../../../core/us-spt';
 import { line, linesOf, sptVerdict, sptWithPlans } from '../../../core/wording';
+import { Answer } from '../Answer';
 import type { DetailProps } from '../detail-props';
 import { HowLong } from '../HowLong';
 import { StayShares } from '../StayShares';
@@ -30,23 +31,25 @@ export function SptDetail({
         year={year}
         onChange={other => setStep(other - summary.year.year)}
       />
-      {current ? (
-        <SummaryCard summary={summary} />
-      ) : (
-        <YearVerdict
-          headline={figures.met ? 'Test met' : 'Not met'}
-          lines={[
-            sptVerdict(result),
-            line(
-              `${year} allows ${counted(
-                figures.allowance,
-                'day',
-              )} before the test is met`,
-              'dim',
-            ),
-          ]}
-        />
-      )}
+      <Answer>
+        {current ? (
+          <SummaryCard summary={summary} />
+        ) : (
+          <YearVerdict
+            headline={figures.met ? 'Test met' : 'Not met'}
+            lines={[
+              sptVerdict(result),
+              line(
+                `${year} allows ${counted(
+                  figures.allowance,
+                  'day',
+                )} before the test is met`,
+                'dim',
+              ),
+            ]}
+          />
+        )}
+      </Answer>
       <SptWorking year={year} figures={figures} />
       {figures.met && figures.days[0] < SPT_TOTAL && (
         <Notice
