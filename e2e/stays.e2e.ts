@@ -82,7 +82,9 @@ test('an overlap is shown where it is typed, and a double tap saves once', () =>
     });
 
     await enterStay(page, 'Morocco', '2026-09-10');
-    await control(page, 'Departure', 'textbox').pressSequentially('20260912');
+    await tap(page, 'Departure', 'textbox');
+    await page.waitForTimeout(200);
+    await page.keyboard.type('20260912');
     await tap(page, /^Split the Spain stay/, 'radio');
     await type(page, 'Note', 'Tangier');
     await control(page, 'Save').evaluate(save => [save.click(), save.click()]);

@@ -21,3 +21,14 @@ beforeEach(() => {
 });
 
 afterAll(() => require('react-native-fs').__dispose());
+
+// These two set state from timers of their own, between a test's steps.
+const reportError = console.error;
+console.error = (message, ...details) => {
+  const fromTimer =
+    String(message).includes('not wrapped in act') &&
+    ['VirtualizedList', 'BottomTabView'].includes(details[0]);
+  if (!fromTimer) {
+    reportError(message, ...details);
+  }
+};

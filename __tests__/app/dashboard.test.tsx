@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native';
+import { card, openTab, tap } from '../support/actions';
+import { comeBackAt, launch, setNow, stay, storedStays } from '../support/app';
+
+test('"I left today" closes the open stay in one tap', async () => {
+  await launch({ stays: [stay('GB', '2026-12-22')] });
+  expect(screen.getByText('Currently in the United Kingdom')).toBeOnTheScreen();
+  expect(card('UK Statutory')).toContain('Midnights: 16.');
+
+  await tap('I left today');
+  expect(storedStays()).toEqual([['GB', '2026-12-22', '2027-01-06']]);
+  expect(card('UK Statutory')).toContain('Midnights: 15.');
+});
+
+test('the figures follow the clock on return, forwards and back', async () => {
+  await launch({ stays: [stay('FR', '2027-01-01')] });
+  await comeBackAt('2027-01-20');
+  expect(card('Schengen')).toContain('Used: 20.');
+  await comeBackAt('2027-01-03');
+  expect(card('Schengen')).toContain('Used: 3.');
+  await comeBackAt('2026-12-25');
+  expect(card('Schengen')).toContain('Used: 0.');
+  expect(storedStays()).toEqual([['FR', '2027-01-01', null]]);
+});
+
+test('6 April starts a new UK count while the app is open, and asks again', async () => {
+  await launch({
+    today: '2027-04-05T23:59:59.800',
+    stays: [stay('GB', '2027-04-01')],
+  });
+  expect(card('UK Statutory')).toMatch(/Tax year 2026\/27.*Midnights: 5\./);
+
+  setNow('2027-04-06T00:00');
+  await screen.findByText(
+    'Were you UK tax resident in 2024/25, 2025/26 or 2026/27?',
+  );
+  expect(card('UK Statutory')).toMatch(/Tax year 2027\/28.*Midnights: 1\./);
+
+  await tap('Yes, I was', 'radio');
+  expect(screen.queryByText(/^Were you UK tax resident/)).toBeNull();
+  expect(card('UK Statutory')).toContain('overseas threshold of 16 days');
+});
+
+describe('an open stay that has run into a plan', () => {
+  const stays = () => [
+    stay('FR', '2026-12-01'),
+    stay('TH', '2026-12-20', '2027-01-20'),
+  ];
+
+  test('yes leads to the offers', async () => {
+    await launch({ stays: stays() });
+    expect(
+      screen.getByText('Did your Thailand trip happen?'),
+    ).toBeOnTheScreen();
+    await tap('Yes, I went');
+    await tap(/^Close the France stay/, 'radio');
+    await tap('Save');
+    expect(card('Schengen')).toContain('Used: 20.');
+    expect(screen.getByText('Currently in Thailand')).toBeOnTheScreen();
+  });
+
+  test('no opens the plan', async () => {
+    await launch({ stays: stays() });
+    await tap('No, change the plan');
+    expect(screen.getByLabelText('Arrival')).toHaveDisplayValue('2026-12-20');
+  });
+
+  test('"I left today" asks what happens to the plan', async () => {
+    await launch({ stays: stays() });
+    await tap('I left today');
+    expect(
+      screen.getByText(/^Overlaps your stay in Thailand/),
+    ).toBeOnTheScreen();
+  });
+});
+
+test.each([
+  ['IE', 'Citizens of Ireland are outside this rule.', 'Schengen 90/180'],
+  [
+    'US',
+    'US citizens and green card holders are outside this rule.',
+    'US Substantial Presence',
+  ],
+])(
+  'with home %s the matching rule offers to switch off',
+  async (homeCountry, notice, name) => {
+    await launch({ settings: { homeCountry } });
+    expect(screen.getByText(notice)).toBeOnTheScreen();
+    await tap(`Switch this rule off: ${name}`);
+    expect(screen.queryByText(name)).toBeNull();
+  },
+);
+
+test('the disclaimer stands with the figures and opens in full', async () => {
+  await launch();
+  await tap('Planning estimate, not legal, tax or immigration advice', 'link');
+  expect(
+    screen.getByText('The authorities have the last word'),
+  ).toBeOnTheScreen();
+});
+
+test("a log of 183 UK midnights settles Settings' prior-residence switch", async () => {
+  await launch({ stays: [stay('GB', '2025-05-01', '2025-11-17')] });
+  await openTab('Settings');
+  const toggle = screen.getByRole('switch', {
+    name: /200 UK midnights in 2025\/26/,
+  });
+  expect(toggle).toBeChecked();
+  expect(toggle).toBeDisabled();
+});

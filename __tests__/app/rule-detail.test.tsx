@@ -1,0 +1,103 @@
+import { screen } from '@testing-library/react-native';
+import { chooseCountry, tap, type } from '../support/actions';
+import { ownRule } from '../support/alerts';
+import { launch, rows, stay } from '../support/app';
+
+const shows = text => expect(screen.getByText(text)).toBeOnTheScreen();
+
+test('Schengen traces dates to stays, gives reasons, and names a past overstay', async () => {
+  await launch({
+    stays: [
+      stay('IT', '2025-06-01', '2025-08-31'),
+      stay('MC', '2026-12-01', '2026-12-03'),
+      stay('CY', '2026-12-04', '2026-12-10'),
+    ],
+  });
+  await tap(/^Schengen/);
+  shows('30 Aug to 31 Aug 2025');
+  shows('4 Dec to 10 Dec 2026. Left out: not in Schengen.');
+  shows('The earliest entry for a full 90 days is 4 Mar 2027.');
+  await tap(/^Monaco, Days 1 to 3.*Not a member, but counted/);
+  expect(screen.getByLabelText('Arrival')).toHaveDisplayValue('2026-12-01');
+});
+
+test('an unlogged gap is filled from the rule, which then counts it', async () => {
+  await launch({
+    stays: [stay('TH', '2026-06-01', '2026-12-20'), stay('TH', '2026-12-31')],
+  });
+  await tap(/^Schengen/);
+  shows('10 unlogged dates');
+  await tap('21 Dec to 30 Dec 2026, 10 days');
+  await chooseCountry('Country', 'Austria');
+  await tap('Save');
+  shows('No unlogged dates');
+  shows('80 days left');
+});
+
+test('the planner finds the earliest entry and fills in the editor', async () => {
+  await launch({ stays: [stay('FR', '2026-10-09', '2027-01-06')] });
+  await tap(/^Schengen/);
+  await tap('Plan a trip');
+  await type('I want this many days', '91');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Enter a number from 1 to 90.',
+  );
+  await type('I want this many days', '30');
+  shows('Earliest entry: 7 Apr 2027');
+  await tap('Plan this stay');
+  expect(screen.getByLabelText('Departure')).toHaveDisplayValue('2027-05-06');
+});
+
+test('the US test shows both conditions, next year, and a later year by the plans', async () => {
+  await launch({
+    stays: [
+      stay('US', '2025-01-01', '2026-12-31'),
+      stay('US', '2028-01-01', '2028-02-15'),
+    ],
+  });
+  await tap(/^US Substantial/);
+  shows('Does not hold: 182 1/2');
+  shows('Does not hold: 0');
+  shows(/^Up to 122 US days in 2028/);
+  await tap('Show 2028');
+  shows('Not met in 2028, on your plans: weighted total 106 5/6, under 183');
+});
+
+test("an earlier UK year's prior residence is answered for that year alone", async () => {
+  await launch({ stays: [stay('GB', '2025-05-01', '2025-05-21')] });
+  await tap(/^UK Statutory/);
+  shows('No, from your answer for 2026/27.');
+  await tap('Show 2025/26');
+  shows(/^Assumed yes until you answer/);
+  shows('Depends on your ties: 4 ties would mean residence');
+
+  await tap('No, I was not', 'radio');
+  shows('Under the overseas threshold of 46 days, with 25 to spare');
+  expect(
+    rows('SELECT tax_year FROM uk_answers').flatMap(Object.values),
+  ).toEqual([2025, 2026]);
+});
+
+test('what if works on a custom rule, for a past date too', async () => {
+  await launch({
+    stays: [stay('TH', '2026-12-01', '2027-01-04')],
+    rules: [
+      ownRule({
+        name: 'Thai visa',
+        kind: 'custom',
+        countries: ['TH'],
+        limitDays: 60,
+        windowType: 'calendar_year',
+        rollingDays: null,
+      }),
+    ],
+  });
+  await tap(/^Thai visa/);
+  shows('56 days left');
+  await tap('What if it were another date?');
+  await type('What-if date', '2026-12-20');
+  shows('What if: 20 Dec 2026');
+  shows('40 days left');
+  await tap('Back to today');
+  shows('56 days left');
+});

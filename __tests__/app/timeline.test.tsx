@@ -1,0 +1,76 @@
+import { screen } from '@testing-library/react-native';
+import { colourPlaces } from '../../src/screens/timeline/country-colours';
+import { openTab, tap, type } from '../support/actions';
+import { launch, stay } from '../support/app';
+
+async function openTimeline(settings = {}) {
+  await launch({
+    settings,
+    stays: [
+      stay('JP', '2019-04-02', '2019-04-20'),
+      stay('MA', '2026-12-18', '2027-01-03'),
+      stay('ES', '2027-01-03', '2027-01-05'),
+    ],
+  });
+  await openTab('Timeline');
+}
+
+const listed = () =>
+  screen
+    .getAllByRole('button', { name: /^\d+ \w+ \d{4}: / })
+    .map(({ props }) => props.accessibilityLabel);
+
+test('stays are listed newest first, and filtered by country', async () => {
+  await openTimeline();
+  expect(listed()).toEqual([
+    '3 Jan 2027: Spain. Until 5 Jan 2027, 3 days.',
+    '18 Dec 2026: Morocco. Until 3 Jan 2027, 17 days.',
+    '2 Apr 2019: Japan. Until 20 Apr 2019, 19 days.',
+  ]);
+  await tap(/^Filter by country/);
+  await tap('Japan', 'radio');
+  expect(listed()).toHaveLength(1);
+});
+
+test('a day opens its stay, and an empty day a new one', async () => {
+  await openTimeline();
+  await tap('Monday 4 January 2027. Spain.');
+  expect(screen.getByLabelText('Departure')).toHaveDisplayValue('2027-01-05');
+  await tap('Back');
+  await tap('Friday 15 January 2027. No stay.');
+  expect(screen.getByLabelText('Arrival')).toHaveDisplayValue('2027-01-15');
+});
+
+test('any month is one jump away', async () => {
+  await openTimeline();
+  await tap(/Jump to another month/);
+  await type('Year', '19');
+  await tap('April');
+  expect(screen.getByRole('alert')).toHaveTextContent(
+    'Enter a year from 1950 to 2100.',
+  );
+  await type('Year', '2019');
+  await tap('April');
+  expect(
+    screen.getByRole('button', { name: 'Tuesday 2 April 2019. Japan.' }),
+  ).toBeOnTheScreen();
+});
+
+test('the week starts on the chosen day', async () => {
+  await openTimeline({ weekStart: 6 });
+  const names = screen.getAllByText(/^(Mon|Sat|Sun)$/, {
+    includeHiddenElements: true,
+  });
+  expect(names.map(({ props }) => props.children)).toEqual([
+    'Sat',
+    'Sun',
+    'Mon',
+  ]);
+});
+
+test("a month's countries differ in colour while the palette lasts", () => {
+  const countries = ['PT', 'TH', 'FR', 'ES', 'DE', 'IT', 'US', 'GB'];
+  expect(
+    new Set(countries.map(colourPlaces([...countries, 'JP'], 8))).size,
+  ).toBe(8);
+});

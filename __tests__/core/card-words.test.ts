@@ -1,0 +1,111 @@
+import fc from 'fast-check';
+import { parseIso } from '../../src/core/calendar';
+import { ruleSummary } from '../../src/core/figures';
+import { indexHistory } from '../../src/core/history';
+import { BUILT_IN_RULES } from '../../src/core/rules';
+import { cardSentence, cardWords, mixedFraction } from '../../src/core/wording';
+import { seededHistory } from '../../scripts/bench/seeded-history';
+
+const { schengen, us_spt: spt, uk_srt: uk } = BUILT_IN_RULES;
+const watchlist = {
+  ...spt,
+  kind: 'watchlist',
+  name: 'Spain',
+  countries: ['ES'],
+  windowType: 'calendar_year',
+};
+const today = parseIso('2027-12-01');
+
+/** Each stay is [country, first day, last day], counted from today. */
+function words(rule, stays) {
+  const log = stays.map(([countryCode, from, to], id) => ({
+    id: `${id}`,
+    countryCode,
+    arrival: today + from,
+    departure: to === null ? null : today + to,
+    exemption: null,
+  }));
+  return cardWords(
+    ruleSummary(indexHistory(log, today), rule, { 2027: false }),
+  );
+}
+
+test.each([
+  [schengen, 'FR', 79, 'OK'],
+  [schengen, 'FR', 80, 'Near the limit'],
+  [schengen, 'FR', 90, 'Limit reached'],
+  [schengen, 'FR', 93, 'Over by 3 days'],
+  [spt, 'US', 182, 'Limit reached'],
+  [spt, 'US', 183, 'Test met'],
+  [uk, 'GB', 46, 'Check your ties'],
+  [uk, 'GB', 183, 'Test met'],
+  [{ ...uk, limitDays: 46 }, 'GB', 46, 'Over by 1 day'],
+])('status %#', (rule, country, days, status) => {
+  expect(words(rule, [[country, 1 - days, null]]).status.text).toBe(status);
+});
+
+test.each([
+  [schengen, 'FR', 89, 'Leave by 2 Dec 2027'],
+  [schengen, 'FR', 90, 'Leave today'],
+  [schengen, 'FR', 91, 'Leave now'],
+  [spt, 'US', 182, 'Leave today'],
+  [spt, 'US', 183, undefined],
+  [uk, 'GB', 182, 'Leave by 2 Dec 2027'],
+  [watchlist, 'ES', 182, 'Leave today'],
+  [watchlist, 'ES', 183, undefined],
+])('deadline %#', (rule, country, days, headline) => {
+  expect(words(rule, [[country, 1 - days, null]]).deadline?.headline).toBe(
+    headline,
+  );
+});
+
+test('a plan that breaks the rule gets a warning line under an OK status', () => {
+  const { status, lines } = words(schengen, [['IT', 10, 110]]);
+  expect(status.text).toBe('OK');
+  expect(lines).toContainEqual({
+    tone: 'warning',
+    text: 'On your plans, your Italy trip (11 Dec 2027 to 20 Mar 2028) goes over 90 days on 10 Mar 2028',
+  });
+});
+
+test('sixths are never rounded', () => {
+  expect([0, 1, 4, 1097, 1098].map(mixedFraction)).toEqual([
+    '0',
+    '1/6',
+    '2/3',
+    '182 5/6',
+    '183',
+  ]);
+});
+
+test('the UK card never says "safe" or "not resident", and ties are never green', () => {
+  fc.assert(
+    fc.property(
+      fc.nat(),
+      fc.integer({ min: 1, max: 80 }),
+      fc.boolean(),
+      (seed, count, prior) => {
+        const stays = seededHistory({
+          count,
+          today,
+          seed,
+          years: 3,
+          countries: ['GB', 'FR', 'US'],
+        });
+        const card = cardWords(
+          ruleSummary(indexHistory(stays, today), uk, { 2027: prior }),
+        );
+        const sentence = cardSentence(card);
+        expect(sentence).not.toMatch(/safe|not resident|undefined|NaN|null/i);
+        expect(sentence).toMatch(
+          /Under the overseas threshold|Depends on your ties|Automatic UK test met/,
+        );
+        expect(
+          sentence.includes('Depends on your ties') &&
+            card.status.tone === 'ok',
+        ).toBe(false);
+      },
+    ),
+    { seed: 1, numRuns: 200 },
+  );
+});
