@@ -1,6 +1,6 @@
 import {
   draftEffects,
-  lastSafeDayFrom,
+  outlookOf,
   ruleSummary,
   stayShares,
 } from '../../../src/core/figures';
@@ -158,9 +158,10 @@ describe('in France since 1 December, with Spain booked for 1 February to 15 Mar
   });
 
   test('alerts assume that the stay goes on', () => {
-    expect(lastSafeDayFrom(history, schengen, history.today)).toBe(
-      day('2027-02-28'),
+    const atLimit = outlookOf(history, schengen).find(
+      ({ daysLeft }) => daysLeft === 0,
     );
+    expect(atLimit.day).toBe(day('2027-02-28'));
   });
 });
 

@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { meterFor } from '../figures/meter-for';
+import { meterFor } from '../figures';
 import {
   brokenTripOn,
   horizonFrom,

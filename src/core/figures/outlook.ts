@@ -1,5 +1,5 @@
 import type { Day } from '../calendar';
-import { firstBrokenDay, readingOn, type Reading } from '../forecast';
+import { readingOn, type Reading } from '../forecast';
 import {
   perHistory,
   tabulated,
@@ -35,27 +35,4 @@ export function outlookOf(history: History, rule: Rule): OutlookDay[] {
     outlook.push({ day, used, daysLeft, status });
   }
   return outlook;
-}
-
-/**
- * On the same assumption, the last date to leave before the rule is next
- * broken, looking a year on from a date. Null if it is not broken in that time.
- * It is earlier than `from` when the rule is broken on that very date.
- */
-export function lastSafeDayFrom(
-  history: History,
-  rule: Rule,
-  from: Day,
-): Day | null {
-  const meter = meterFor(ongoingHistory(history), rule, from);
-  const broken = firstBrokenDay(
-    meter,
-    meter.days,
-    from,
-    from + OUTLOOK_DAYS - 1,
-  );
-  if (broken === null) {
-    return null;
-  }
-  return meter.countsNights ? broken : broken - 1;
 }
