@@ -1,7 +1,7 @@
 import React from 'react';
-import { Image } from 'react-native';
 import { ICONS, type IconName } from '../../constants';
 import { toneColour, usePalette, type Tone } from '../../themes';
+import { TintedIcon } from './TintedIcon';
 
 interface GlyphProps {
   name: IconName;
@@ -19,12 +19,10 @@ export function Glyph({
 }: GlyphProps): React.JSX.Element {
   const palette = usePalette();
   return (
-    <Image
-      aria-hidden
+    <TintedIcon
       source={ICONS[name]}
-      fadeDuration={0}
-      tintColor={colour ?? toneColour(palette, tone)}
-      style={{ width: size, height: size }}
+      size={size}
+      colour={colour ?? toneColour(palette, tone)}
     />
   );
 }

@@ -1,3 +1,4 @@
+export * from './BelowFold';
 export * from './Column';
 export * from './ListGap';
 export * from './ListPage';

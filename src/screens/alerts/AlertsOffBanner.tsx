@@ -1,10 +1,12 @@
 import React from 'react';
-import { ErrorLine, Notice, PillButton } from '../../components';
+import { ErrorLine, Glyph, LinkButton, Row, Words } from '../../components';
 import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
 import { turnAlertsOn } from '../../redux/thunks/alert-thunks';
+import { RADIUS, SPACE, themedStyles } from '../../themes';
 
 /** Shown while the system blocks alerts that the traveller wants. */
 export function AlertsOffBanner(): React.JSX.Element | null {
+  const styles = useStyles();
   const dispatch = useStoreDispatch();
   const task = useTask();
   const blocked = useStoreValue(
@@ -13,19 +15,28 @@ export function AlertsOffBanner(): React.JSX.Element | null {
       (settings.notifyLimits || settings.notifyDocs),
   );
   return blocked ? (
-    <Notice
-      tone="warning"
-      icon="bellOff"
-      title="Alerts are off"
-      text="This device does not let the app warn you about a limit or an expiry."
-    >
-      <ErrorLine message={task.error} />
-      <PillButton
-        compact
-        kind="secondary"
+    <Row wrap spread gap="none" style={styles.banner}>
+      <Row style={styles.message}>
+        <Glyph name="bellOff" size={20} tone="warning" />
+        <Words strong tone="warning">
+          Alerts are off
+        </Words>
+      </Row>
+      <LinkButton
         label="Turn on alerts"
         onPress={() => task.run(() => dispatch(turnAlertsOn()))}
       />
-    </Notice>
+      <ErrorLine message={task.error} />
+    </Row>
   ) : null;
 }
+
+const useStyles = themedStyles(palette => ({
+  banner: {
+    paddingHorizontal: SPACE.medium,
+    borderRadius: RADIUS.item,
+    borderWidth: 1,
+    borderColor: palette.warning,
+  },
+  message: { maxWidth: '100%', paddingVertical: SPACE.small },
+}));

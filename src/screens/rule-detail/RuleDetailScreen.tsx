@@ -1,5 +1,5 @@
 import React, { memo, useEffect, useMemo } from 'react';
-import { Page } from '../../components';
+import { BelowFold, Page } from '../../components';
 import { ruleSummary } from '../../core/figures';
 import type { History } from '../../core/history';
 import { isOwnRule, type Rule } from '../../core/rules';
@@ -73,7 +73,9 @@ export function RuleDetailScreen({
       <WhatIfControls whatIf={whatIf} />
       <Working history={whatIf.history} rule={rule} />
       {isOwnRule(rule) && <OwnRuleActions rule={rule} />}
-      <AboutRule kind={rule.kind} />
+      <BelowFold>
+        <AboutRule kind={rule.kind} />
+      </BelowFold>
     </Page>
   );
 }

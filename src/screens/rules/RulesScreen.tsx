@@ -5,7 +5,7 @@ import {
   Column,
   ErrorLine,
   FloatingAddButton,
-  Page,
+  ListPage,
   Section,
   Words,
 } from '../../components';
@@ -41,8 +41,16 @@ export function RulesScreen(): React.JSX.Element {
     />
   );
 
+  const allowance = isPro ? null : (
+    <Words variant="caption" tone="dim" style={styles.allowance}>
+      {own.length > FREE_RULES
+        ? 'These all keep counting. Adding another needs the upgrade.'
+        : `${own.length} of ${FREE_RULES} free rules used. The upgrade removes the limit.`}
+    </Words>
+  );
+
   return (
-    <Page
+    <ListPage
       inTabs
       title="Rules"
       banner={
@@ -52,6 +60,12 @@ export function RulesScreen(): React.JSX.Element {
           </Column>
         )
       }
+      list={{
+        data: own,
+        renderItem: ({ item }) => rowFor(item),
+        initialNumToRender: 4,
+        ListFooterComponent: allowance,
+      }}
       floating={<FloatingAddButton label="Add a rule" onPress={add} />}
     >
       <Section
@@ -67,20 +81,12 @@ export function RulesScreen(): React.JSX.Element {
             ? 'Add a watchlist to stay under 183 days in a country, or a custom limit for a visa or a goal.'
             : undefined
         }
-      >
-        {own.map(rowFor)}
-        {!isPro && (
-          <Words variant="caption" tone="dim">
-            {own.length > FREE_RULES
-              ? 'These all keep counting. Adding another needs the upgrade.'
-              : `${own.length} of ${FREE_RULES} free rules used. The upgrade removes the limit.`}
-          </Words>
-        )}
-      </Section>
-    </Page>
+      />
+    </ListPage>
   );
 }
 
 const styles = StyleSheet.create({
+  allowance: { marginTop: SPACE.medium },
   error: { paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.small },
 });

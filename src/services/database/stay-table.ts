@@ -14,16 +14,23 @@ const UPSERT = upsertSql('stays', [
   'updated_at',
 ]);
 
-/** In the order of compareStays. */
-export function readStays(database: Database): Promise<Stay[]> {
-  return database.read<Stay>(
-    `SELECT id, country_code AS countryCode,
-      ${dayColumn('arrival')} AS arrival, ${dayColumn(
+/**
+ * In the order of compareStays. They come as one JSON text, which is much
+ * quicker than thousands of rows crossing into JavaScript field by field.
+ */
+export async function readStays(database: Database): Promise<Stay[]> {
+  const [{ stays }] = await database.read<{ stays: string }>(
+    `SELECT json_group_array(json_object(
+      'id', id, 'countryCode', country_code,
+      'arrival', ${dayColumn('arrival')}, 'departure', ${dayColumn(
       'departure',
-    )} AS departure,
-      exemption, note, created_at AS createdAt, updated_at AS updatedAt
-    FROM stays ORDER BY 3, 4 NULLS LAST, created_at, id`,
+    )},
+      'exemption', exemption, 'note', note,
+      'createdAt', created_at, 'updatedAt', updated_at
+    ) ORDER BY arrival, departure NULLS LAST, created_at, id) AS stays
+    FROM stays`,
   );
+  return JSON.parse(stays);
 }
 
 export function logStatements({ saved, removedIds }: LogChange): Statement[] {

@@ -1,6 +1,7 @@
 import React, { useMemo } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import {
+  BelowFold,
   FactRow,
   Notice,
   PillButton,
@@ -112,24 +113,26 @@ export function SchengenDetail({
           onPress={() => navigation.navigate('Planner')}
         />
       </HowLong>
-      <WindowDays history={history} window={summary.window} />
-      <Section
-        title="When days free up"
-        hint={
-          releases.length === 0
-            ? 'No days are used, so there are none to free up.'
-            : 'Each used day comes back 180 days later. The next reset is the first date on which your count falls, so planned days can put it later.'
-        }
-      >
-        <ShortList
-          items={releases}
-          noun="dates that free up"
-          renderItem={release => (
-            <FactRow key={release.used.from} {...releaseWords(release)} />
-          )}
-        />
-      </Section>
-      <UnloggedDates history={history} window={summary.window} />
+      <BelowFold>
+        <WindowDays history={history} window={summary.window} />
+        <Section
+          title="When days free up"
+          hint={
+            releases.length === 0
+              ? 'No days are used, so there are none to free up.'
+              : 'Each used day comes back 180 days later. The next reset is the first date on which your count falls, so planned days can put it later.'
+          }
+        >
+          <ShortList
+            items={releases}
+            noun="dates that free up"
+            renderItem={release => (
+              <FactRow key={release.used.from} {...releaseWords(release)} />
+            )}
+          />
+        </Section>
+        <UnloggedDates history={history} window={summary.window} />
+      </BelowFold>
     </>
   );
 }

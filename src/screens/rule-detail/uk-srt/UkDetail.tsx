@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 import {
+  BelowFold,
   Column,
   MenuRow,
   Panel,
@@ -82,33 +83,35 @@ export function UkDetail({
           />
         </Panel>
       </Section>
-      <Section
-        title="Prior residence"
-        hint="It sets the overseas threshold: 16 days with it, and 46 without."
-      >
-        <Words strong>{priorResidenceQuestion(taxYear)}</Words>
-        <Words>{priorResidenceOrigin(prior)}</Words>
-        {prior.source.kind !== 'log' && (
-          <PriorResidenceAnswer taxYear={taxYear} />
+      <BelowFold>
+        <Section
+          title="Prior residence"
+          hint="It sets the overseas threshold: 16 days with it, and 46 without."
+        >
+          <Words strong>{priorResidenceQuestion(taxYear)}</Words>
+          <Words>{priorResidenceOrigin(prior)}</Words>
+          {prior.source.kind !== 'log' && (
+            <PriorResidenceAnswer taxYear={taxYear} />
+          )}
+        </Section>
+        {tense === 'current' && (
+          <HowLong summary={summary}>
+            <MenuRow
+              label="Threshold for the card"
+              value={`Under ${rule.limitDays} days`}
+              onPress={() => setChoosing(true)}
+            />
+          </HowLong>
         )}
-      </Section>
-      {tense === 'current' && (
-        <HowLong summary={summary}>
-          <MenuRow
-            label="Threshold for the card"
-            value={`Under ${rule.limitDays} days`}
-            onPress={() => setChoosing(true)}
-          />
-        </HowLong>
-      )}
-      <StayShares
-        title="Midnights, stay by stay"
-        history={history}
-        rule={rule}
-        window={window}
-      />
-      <UkTies history={history} year={year} figures={figures} />
-      <UnloggedDates history={history} window={window} />
+        <StayShares
+          title="Midnights, stay by stay"
+          history={history}
+          rule={rule}
+          window={window}
+        />
+        <UkTies history={history} year={year} figures={figures} />
+        <UnloggedDates history={history} window={window} />
+      </BelowFold>
       {choosing && (
         <UkThresholdSheet rule={rule} onClose={() => setChoosing(false)} />
       )}

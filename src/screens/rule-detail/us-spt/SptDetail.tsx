@@ -1,5 +1,11 @@
 import React, { useState } from 'react';
-import { Lines, Notice, Section, YearSwitcher } from '../../../components';
+import {
+  BelowFold,
+  Lines,
+  Notice,
+  Section,
+  YearSwitcher,
+} from '../../../components';
 import { counted } from '../../../core/calendar';
 import { SPT_TOTAL, sptYear, type SptSummary } from '../../../core/us-spt';
 import { line, linesOf, sptVerdict, sptWithPlans } from '../../../core/wording';
@@ -51,32 +57,34 @@ export function SptDetail({
         )}
       </Answer>
       <SptWorking year={year} figures={figures} />
-      {figures.met && figures.days[0] < SPT_TOTAL && (
-        <Notice
-          text={`With under ${SPT_TOTAL} days in ${year} itself, you may be able to claim a closer connection to another country, on Form 8840. The app does not assess that.`}
+      <BelowFold>
+        {figures.met && figures.days[0] < SPT_TOTAL && (
+          <Notice
+            text={`With under ${SPT_TOTAL} days in ${year} itself, you may be able to claim a closer connection to another country, on Form 8840. The app does not assess that.`}
+          />
+        )}
+        {current && (
+          <HowLong summary={summary} more={linesOf(sptWithPlans(result))} />
+        )}
+        <Section title={`What ${year + 1} allows`}>
+          <Lines
+            lines={[
+              line(
+                `Up to ${counted(result.nextYearAllowance, 'US day')} in ${
+                  year + 1
+                } without meeting the test, given your logged and planned days.${ifLeaving}`,
+              ),
+            ]}
+          />
+        </Section>
+        <StayShares
+          title={`US stays, ${year - 2} to ${year}`}
+          history={history}
+          rule={summary.rule}
+          window={result.window}
         />
-      )}
-      {current && (
-        <HowLong summary={summary} more={linesOf(sptWithPlans(result))} />
-      )}
-      <Section title={`What ${year + 1} allows`}>
-        <Lines
-          lines={[
-            line(
-              `Up to ${counted(result.nextYearAllowance, 'US day')} in ${
-                year + 1
-              } without meeting the test, given your logged and planned days.${ifLeaving}`,
-            ),
-          ]}
-        />
-      </Section>
-      <StayShares
-        title={`US stays, ${year - 2} to ${year}`}
-        history={history}
-        rule={summary.rule}
-        window={result.window}
-      />
-      <UnloggedDates history={history} window={result.window} />
+        <UnloggedDates history={history} window={result.window} />
+      </BelowFold>
     </>
   );
 }
