@@ -39,6 +39,10 @@ test('a day opens its stay, and an empty day a new one', async () => {
   await tap('Back');
   await tap('Friday 15 January 2027. No stay.');
   expect(screen.getByLabelText('Arrival')).toHaveDisplayValue('2027-01-15');
+  expect(screen.getByLabelText('Departure')).toHaveDisplayValue('2027-01-15');
+  await tap('Back');
+  await tap('Wednesday 6 January 2027. Today. No stay.');
+  expect(screen.getByLabelText('Departure')).toHaveDisplayValue('');
 });
 
 test('any month is one jump away', async () => {

@@ -67,9 +67,14 @@ export function TimelineScreen(): React.JSX.Element {
       if (second) {
         setSharedDay(day);
       } else {
+        // Only a stay that has begun, with none after it, can still be going on.
+        const ongoing =
+          day <= history.today &&
+          staysTouching(history, { from: day, to: history.today }).length === 0;
+        const prefill = { arrival: day, departure: ongoing ? null : day };
         navigation.navigate(
           'StayEditor',
-          first ? { stayId: first.id } : { prefill: { arrival: day } },
+          first ? { stayId: first.id } : { prefill },
         );
       }
     },
