@@ -49,9 +49,17 @@ test('backup then restore returns the same history', () => {
   );
 });
 
-test('an open stay that has run into a plan is kept', () => {
-  const stays = [stay('a', TODAY - 30, null), stay('b', TODAY - 10, TODAY - 5)];
-  expect(readBackup(writeBackup({ ...BACKUP, stays })).stays).toEqual(stays);
+test.each([
+  ['an open stay that has run into a plan', { departure: null }],
+  ['stays that overlap', { departure: TODAY - 7 }],
+  ['an exemption that the editor does not offer', { exemption: 'uk_transit' }],
+])('a stored log opens whatever the date: %s', (_, change) => {
+  const stays = [{ ...BACKUP.stays[0], ...change }, BACKUP.stays[1]];
+  for (const madeOn of [0, TODAY - 30, TODAY - 11, TODAY]) {
+    expect(readBackup(writeBackup({ ...BACKUP, madeOn, stays })).stays).toEqual(
+      stays,
+    );
+  }
 });
 
 test('the upgrade is neither written nor read', () => {
@@ -66,14 +74,12 @@ test.each([
   ['stays.0.departure', '2026-02-30'],
   ['stays.0.departure', '2020-01-01'],
   ['stays.0.departure', undefined],
-  ['stays.0.departure', '2027-01-01'],
   ['stays.0.arrival', 20000],
   ['stays.0.countryCode', 'ZZ'],
-  ['stays.0.exemption', 'uk_transit'],
+  ['stays.0.exemption', 'holiday'],
   ['stays.0.note', 'x'.repeat(501)],
   ['stays.0.id', 'b'],
   ['stays.0.createdAt', 'yesterday'],
-  ['stays.1', { ...stay('c', '2026-12-10', null) }],
   ['stays', null],
   ['rules.0.limitDays', 100],
   ['rules.1.fixedEnd', null],

@@ -8,10 +8,7 @@ import {
   type UkAnswers,
 } from '../settings';
 import {
-  clashesInBatch,
   compareStays,
-  hasRunInto,
-  overlaps,
   stayDraftSchema,
   type Stay,
   type StayDraft,
@@ -39,31 +36,22 @@ function hasUniqueIds(records: readonly { id: string }[]): boolean {
   return new Set(records.map(({ id }) => id)).size === records.length;
 }
 
-/** The only overlap that a log can hold is an open stay that ran into a plan. */
-function isPossibleLog(stays: readonly Stay[], today: Day): boolean {
-  const closed = stays.filter(stay => stay.departure !== null);
-  const open = stays.find(stay => stay.departure === null);
-  return (
-    stays.length - closed.length <= 1 &&
-    clashesInBatch([], closed, today).every(clash => clash === null) &&
-    !closed.some(
-      stay =>
-        open && overlaps(open, stay, today) && !hasRunInto(open, stay, today),
-    )
+// How stays fit together, and where an exemption applies, are for the editor to
+// judge: those rules can change, and a log that was once stored must still open.
+const staySchema = z
+  .object({
+    ...stayDraftSchema.shape,
+    id: z.string().min(1).max(64),
+    createdAt: z.iso.datetime(),
+    updatedAt: z.iso.datetime(),
+  })
+  .refine(
+    ({ arrival, departure }) => departure === null || departure >= arrival,
   );
-}
 
 const backupSchema = z.object({
   madeOn: z.int(),
-  stays: z
-    .array(
-      stayDraftSchema.safeExtend({
-        id: z.string().min(1).max(64),
-        createdAt: z.iso.datetime(),
-        updatedAt: z.iso.datetime(),
-      }),
-    )
-    .refine(hasUniqueIds),
+  stays: z.array(staySchema).refine(hasUniqueIds),
   rules: z.array(storedRuleSchema).refine(hasUniqueIds),
   preferences: preferencesSchema,
   ukAnswers: z.record(z.string().regex(/^\d{4}$/), z.boolean()),
@@ -83,7 +71,7 @@ export function writeBackup(backup: Backup): string {
   );
 }
 
-/** Holds everything to the rules of the editors, or throws a Refusal. */
+/** Throws a Refusal for a value that the app cannot store. */
 export function readBackup(json: string): Backup {
   const parsed = backupSchema.safeParse(
     parseBackupJson(json, (key, value) =>
@@ -99,9 +87,6 @@ export function readBackup(json: string): Backup {
     );
   }
   const backup = parsed.data;
-  if (!isPossibleLog(backup.stays, backup.madeOn)) {
-    throw damagedBackup('its stays overlap');
-  }
   backup.stays.sort(compareStays);
   return backup;
 }
