@@ -99,6 +99,8 @@ Spain,05/03/2026,07/03/2026,
 Saint Vincent and the Grenadines,10/04/2026,01/06/2026,
 Thailand,12/12/2026,,`;
 
+const FLIGHTS = 'Destination,Departure,Arrival\nJapan,2025-04-30,2025-05-01';
+
 for (const theme of ['Dark', 'Light']) {
   test(`import, export, backup and restore are accessible: ${theme}`, () =>
     withPreview({}, async page => {
@@ -128,6 +130,11 @@ for (const theme of ['Dark', 'Light']) {
       await tap(page, 'Done');
 
       await tap(page, 'Import stays');
+      await type(page, 'Pasted cells', FLIGHTS);
+      await tap(page, 'Read pasted cells');
+      await see(page, 'look like flights');
+      await check('import-flights');
+      await tap(page, 'Back');
       await type(page, 'Pasted cells', '2025-05-01\t2025-05-20');
       await tap(page, 'Read pasted cells');
       await see(page, 'No country column');

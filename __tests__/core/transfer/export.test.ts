@@ -15,7 +15,7 @@ import {
 import { indexHistory } from '../../../src/core/history';
 import { lastDayOf } from '../../../src/core/stays';
 import { histories } from './histories';
-import { TODAY, planOf } from './reading';
+import { TODAY, brief, planOf } from './reading';
 
 const EVER = { from: FIRST_DAY, to: LAST_DAY };
 const extract = (stays, range = EVER) =>
@@ -73,7 +73,13 @@ test('export then import returns the same history, and adds nothing to its own l
   const contents = stays =>
     stays
       .map(({ countryCode, arrival, departure, exemption, note }) =>
-        JSON.stringify([countryCode, arrival, departure, exemption, note]),
+        JSON.stringify([
+          countryCode,
+          arrival,
+          departure,
+          exemption,
+          note.replace(/\r\n?/g, '\n'),
+        ]),
       )
       .sort();
   fc.assert(
@@ -91,6 +97,27 @@ test('export then import returns the same history, and adds nothing to its own l
     }),
     { seed: 7, numRuns: 400 },
   );
+});
+
+describe('an exported open stay that has run into a plan', () => {
+  const open = stay('FR', '2026-11-01', null);
+  const plan = stay('ES', '2026-12-01', '2026-12-10');
+  const csv = csvOf(extract([open, plan]));
+  const added = (text, log) => planOf(text, {}, log).toAdd.map(brief);
+
+  test('comes back, also after the plan did', () => {
+    expect(added(csv, [])).toEqual([open, plan].map(brief));
+    expect(added(csv, [plan])).toEqual([brief(open)]);
+  });
+
+  test('still gives way to stays that were not exported with it', () => {
+    expect(added(csv, [stay('FR', '2026-11-01', '2026-12-01')])).toEqual([
+      brief(plan),
+    ]);
+    expect(added(`${csv}IT,Italy,2026-12-20,2026-12-22`, [])).not.toContain(
+      brief(open),
+    );
+  });
 });
 
 test('days per country agree with a day-by-day count', () => {

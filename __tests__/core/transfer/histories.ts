@@ -5,13 +5,20 @@ import { TODAY } from './reading';
 
 const note = fc.oneof(
   fc.constant(''),
-  fc.fullUnicodeString().map(text => text.replace(/[\r\0]/g, '')),
+  fc.fullUnicodeString().map(text => text.replace(/\0/g, '')),
   fc.stringOf(
-    fc.constantFrom(...`=+-@'",;| \t\né<&`, 'FR', '2026-01-01', '\ufffd'),
+    fc.constantFrom(
+      ...`=+-@'",;| \t\r\né<&`,
+      'FR',
+      'Cancelled',
+      'Arrival',
+      '2026-01-01',
+      '\ufffd',
+    ),
   ),
 );
 
-/** Valid logs with awkward notes; some end in an open stay. */
+/** Valid logs with awkward notes; some have an open stay, which may have run into plans. */
 export const histories = fc
   .record({
     seed: fc.integer({ min: 1, max: 1e6 }),
@@ -22,9 +29,9 @@ export const histories = fc
       maxLength: 6,
     }),
     notes: fc.array(note, { minLength: 30, maxLength: 30 }),
-    endsOpen: fc.boolean(),
+    openAt: fc.option(fc.nat(), { freq: 2 }),
   })
-  .map(({ notes, endsOpen, countries, ...shape }) =>
+  .map(({ notes, openAt, countries, ...shape }) =>
     seededHistory({
       ...shape,
       today: TODAY,
@@ -33,7 +40,7 @@ export const histories = fc
     }).map((stay, index) => ({
       ...stay,
       note: notes[index],
-      ...(endsOpen &&
-        index === shape.count - 1 && { departure: null, exemption: null }),
+      ...(openAt !== null &&
+        index === openAt % shape.count && { departure: null, exemption: null }),
     })),
   );

@@ -58,7 +58,7 @@ describe('questions', () => {
   });
 
   test('a worked-out date does not stand in for an empty departure', () => {
-    questionOf(`${HEAD},Window start\nFR,2026-03-01,,2025-09-03`);
+    questionOf(`${HEAD},Count start\nFR,2026-03-01,,2025-09-03`);
   });
 
   test('no country column, and then the order', () => {
@@ -77,6 +77,9 @@ describe('questions', () => {
     ['Who', 'JM'],
     ['Visa', 'No'],
     ['Nationality', 'Canada'],
+    ['Arrived from', 'France'],
+    ['Next destination', 'France'],
+    ['Traveller', 'Jordan'],
     ['Destination', 'Paris'],
   ])('%s: %s is not taken for the country', (heading, cell) => {
     const text = `${heading},From,To\n${cell},2026-03-01,2026-03-30`;
@@ -115,6 +118,12 @@ describe('rows that cannot be used', () => {
     ],
     ['DE,2026-01-01,', 'no departure date, so it overlaps row 3'],
     [FR, 'repeats row 3'],
+    ['Italy 5-9 June 2026', 'not a known country'],
+    ['DE,2026-05-01,2026-05-10,Cancelled', 'marked as cancelled'],
+    ['DE,May 1,2026,May 10,2026', 'do not line up'],
+    ['2026-05-01,2026-05-10,DE', 'do not line up'],
+    ['Germny,a few days,', '"Germny"'],
+    ['DE,17', '"17"'],
   ])('%s', (line, cause) => {
     const { toAdd, problems } = planOf(`${HEAD}\n\n${FR}\n${US}\n${line}`);
     expect(toAdd).toHaveLength(2);
@@ -165,6 +174,33 @@ describe('refusals', () => {
       'Country,Arrival,Booked\nFR,2026-03-01,2026-01-01',
       'Only one column',
     ],
+    [
+      'a length',
+      'Country,Arrival,Nights,Last edited\nFR,2026-03-01,16,2026-04-20',
+      'Only one column',
+    ],
+    [
+      'a visa date',
+      'Country,Arrival,Visa ends\nFR,2026-03-01,2026-05-29',
+      'Only one column',
+    ],
+    [
+      'border crossings',
+      'Date,From,To\n2026-03-01,UK,France',
+      'Only one column',
+    ],
+    [
+      'an I-94 history',
+      'Date,Type,Location\n2026-03-30,Departure,SFR\n2026-03-01,Arrival,LOS',
+      'separate rows',
+    ],
+    [
+      'a stay in each column',
+      'Country,France,Spain\nArrival,2026-03-01,2026-05-13\nDeparture,2026-03-30,2026-05-20',
+      'separate rows',
+    ],
+    ['a range', 'Country,Dates\nFR,1 Mar 2026 - 30 Mar 2026', 'one cell'],
+    ['years side by side', `${HEAD},,${HEAD}\n${FR},,${US}`, 'side by side'],
     ['an open quote', `${HEAD}\n${FR},"oops\n${US}`, 'Row 2'],
     ['Windows-1252', decoded(`${HEAD}\n${FR},café`, 'latin1'), 'CSV UTF-8'],
     ['UTF-16', decoded(`${HEAD}\n${FR}`, 'utf16le'), 'CSV UTF-8'],

@@ -4,7 +4,7 @@ import { countryName } from '../countries';
 import type { Extract, ExtractRow } from './extract';
 import { guardFormula } from './formula-guard';
 
-const HEADINGS = [
+export const CSV_HEADINGS = [
   'Country code',
   'Country',
   'Arrival',
@@ -34,8 +34,8 @@ export function csvOf({ rows }: Extract): string {
     guardFormula(row.stay.note) || null,
   ]);
   const table = Papa.unparse(
-    { fields: HEADINGS, data: lines },
-    { quotes: HEADINGS.map(heading => heading === 'Note') },
+    { fields: CSV_HEADINGS, data: lines },
+    { quotes: CSV_HEADINGS.map(heading => heading === 'Note') },
   );
   // Without the mark, Excel reads the accents as Windows-1252.
   return `${Papa.BYTE_ORDER_MARK}${table}\r\n`;

@@ -1,24 +1,20 @@
 import { Refusal } from '../errors';
 import { quoted } from './cell-text';
-import type { CountryReader } from './country-cell';
 import { meansStillThere, readDateCell, readDateOrSerial } from './date-cell';
-import { isDateRole } from './headings';
+import { isDateRole, roleOf } from './headings';
 import { Question, type Answers, type Choice } from './question';
 import type { Column, Table } from './table';
 
 export type ColumnPair = readonly [Column, Column];
 
-// These are country codes as well.
-const NOT_A_PLACE = /^(?:no|na|am|pm|in|sat|sun|mar)$/i;
-
-function mostly(
+export function mostly(
   cells: readonly string[],
   test: (cell: string) => unknown,
 ): boolean {
   return cells.length > 0 && cells.filter(test).length * 2 >= cells.length;
 }
 
-function choicesOf(
+export function choicesOf(
   columns: readonly Column[],
   key: 'startColumn' | 'endColumn' | 'countryColumn',
 ): Choice[] {
@@ -59,7 +55,38 @@ function dateCandidates({ columns }: Table): Column[] {
     return namedAndDated;
   }
   const all = [...dated, ...undated].sort((a, b) => a.index - b.index);
-  return dated.length < 2 && all.length < 2 && named.length === 2 ? named : all;
+  // Beside a "Date" column, "From" and "To" are places.
+  return all.length < 2 &&
+    named.length === 2 &&
+    dated.length === namedAndDated.length
+    ? named
+    : all;
+}
+
+function wrongShape(cause: string): Refusal {
+  return new Refusal(
+    `${cause} Each stay needs a row of its own, with its arrival date and its departure date in two columns.`,
+  );
+}
+
+/** A column of "Arrival" and "Departure", as in a US I-94 travel history. */
+function labelsCrossings({ role, samples }: Column): boolean {
+  const roles = new Set(
+    samples.map(cell => (/\s/.test(cell) ? null : roleOf(cell))),
+  );
+  return role !== 'note' && roles.size > 1 && [...roles].every(isDateRole);
+}
+
+function whyTooFewDates({ columns }: Table, found: readonly Column[]): string {
+  if (found.length === 1) {
+    return 'Only one column of dates was found, and a length or a list of single dates cannot stand in for the other.';
+  }
+  const range = columns
+    .flatMap(({ samples }) => samples)
+    .find(cell => /\d.*(?:[–—→]| - | to ).*\d/.test(cell.slice(0, 80)));
+  return range
+    ? `${quoted(range)} has both dates in one cell.`
+    : 'No column of dates was found between commas, semicolons or tabs.';
 }
 
 /** The two columns that bound a stay. Which of them starts it is told later. */
@@ -71,12 +98,18 @@ export function findDateColumns(
     return [table.columns[startColumn], table.columns[endColumn]];
   }
   const found = dateCandidates(table);
-  if (found.length < 2) {
-    throw new Refusal(
-      `${
-        found.length === 0 ? 'No column' : 'Only one column'
-      } of dates was found. Each stay needs one row, with its arrival date and its departure date in two columns, separated by commas, semicolons or tabs.`,
+  const named = found.filter(({ role }) => isDateRole(role));
+  if (named.length < 2 && table.columns.some(labelsCrossings)) {
+    throw wrongShape(
+      'This sheet lists arrivals and departures on separate rows.',
     );
+  }
+  if (found.length < 2) {
+    throw wrongShape(whyTooFewDates(table, found));
+  }
+  const headings = named.map(({ heading }) => heading.replace(/[\d\s]/g, ''));
+  if (headings.length - new Set(headings).size >= 2) {
+    throw wrongShape('This sheet has several stays side by side.');
   }
   if (found.length === 2) {
     return [found[0], found[1]];
@@ -92,70 +125,4 @@ export function findDateColumns(
       key,
     ),
   );
-}
-
-/** The index of the column that names each stay's country. */
-export function findCountryColumn(
-  { columns, body }: Table,
-  dates: ColumnPair,
-  readCountry: CountryReader,
-): number | Question {
-  const isCountry = (cell: string): boolean => readCountry(cell).length > 0;
-  const hits = (column: Column): number =>
-    column.samples.filter(isCountry).length;
-  const others = columns.filter(
-    column =>
-      !dates.includes(column) &&
-      !column.samples.some(cell => /^yes$/i.test(cell)),
-  );
-  const headed = others.filter(column => column.role === 'country');
-  const likely = others.filter(
-    column =>
-      mostly(column.samples, isCountry) &&
-      !column.samples.every(cell => NOT_A_PLACE.test(cell) || !isCountry(cell)),
-  );
-  // Under any other heading, short codes may be initials, airlines or states.
-  const credible = likely.filter(
-    ({ role, heading, samples }) =>
-      role === 'place' ||
-      heading === '' ||
-      (role !== 'otherPlace' &&
-        role !== 'note' &&
-        samples.some(cell => cell.length > 3 && isCountry(cell))),
-  );
-  const headedAndFilled = headed.filter(hits);
-  const found = (
-    [
-      headedAndFilled,
-      headed.filter(column => column.samples.length > 0),
-      credible,
-      others.filter(column => column.role === 'place' && hits(column) > 0),
-    ].find(tier => tier.length > 0) ?? []
-  ).sort((a, b) => hits(b) - hits(a));
-
-  if (found.length === 0) {
-    const place = others.find(
-      column => column.role === 'place' && column.samples.length > 0,
-    );
-    const seen = place ? ` (${quoted(place.samples[0])} is not a country)` : '';
-    return new Question(
-      `No country column was found${seen}. Which country were these stays in?`,
-      choicesOf(likely, 'countryColumn'),
-      true,
-    );
-  }
-  const disagree =
-    found.length > 1 &&
-    body.some(({ cells }) => {
-      const named = found
-        .map(column => readCountry(cells[column.index] ?? ''))
-        .filter(codes => codes.length === 1);
-      return named.some(codes => codes[0] !== named[0][0]);
-    });
-  return disagree
-    ? new Question(
-        'Several columns hold countries. Which one says where you stayed?',
-        choicesOf(found, 'countryColumn'),
-      )
-    : found[0].index;
 }

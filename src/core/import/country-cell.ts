@@ -85,11 +85,30 @@ function countriesInParts(cell: string): CountryCode[] {
   const last = parts.length - 1;
   const endsInCountry =
     named[last].length > 0 && !UNSAFE_AFTER_A_TOWN.test(parts[last]);
-  const remarkFollows = named[0].length > 0 && /^[^,(]+\(.*\)$/.test(cell);
+  const remarkFollows =
+    named[0].length > 0 && /^[^,(]+(?:\(.*\)| [-–] .*)$/.test(cell);
   const isList = /[/&+]|\band\b/.test(cell);
   return codes.length > 1 || (!isList && (endsInCountry || remarkFollows))
     ? codes
     : [];
+}
+
+const MAX_SEARCHED_WORDS = 12;
+
+/** A country named among other words. Codes do not count: "in" is not India. */
+export function countryMentionedIn(
+  text: string,
+  readCountry: CountryReader,
+): CountryCode | undefined {
+  const words = text
+    .replace(/\./g, '')
+    .split(/[\s_,;:|()]+/, MAX_SEARCHED_WORDS);
+  return [3, 2, 1]
+    .flatMap(length =>
+      words.map((_, at) => words.slice(at, at + length).join(' ')),
+    )
+    .filter(name => /^(?:u[ks]|usa|uae|\D{4,})$/i.test(name))
+    .flatMap(name => readCountry(name))[0];
 }
 
 /** Remembers its answers, since a history repeats a few countries. */

@@ -30,6 +30,8 @@ const TIME_OF_DAY =
 const DOTTED_TIME = /^(\S{6,}) \d\d?\.\d\d(?:\.\d\d)?$/;
 const FILLER =
   /^(?:st|nd|rd|th|er|of|the|at|de|(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?|[年月日])$/;
+const OTHER_WEEKDAYS =
+  /^(?:[a-z]+[dt]ag|mittwoch|[a-z]{3,6}di|dimanche|lunes|martes|miercoles|jueves|viernes|sabato|sabado|domingo|domenica|segunda|terca|quarta|quinta|sexta|feira|mo|di|mi|do|fr|sa|so)$/;
 const STILL_THERE =
   /^(?:[-–—]*|present|now|today|to date|current(?:ly)?(?: t?here)?|ongoing|open|still (?:t?here|in .*)|n\/?a|#n\/a|null|none|nan|tb[acd])$/;
 
@@ -98,7 +100,8 @@ export function readDateCell(cell: string): DateCell | null {
       .match(/\d+|[a-z]+|[^\s\-/.,'’"=()\u2010-\u2015\u2212]/g) ?? [];
   const numbers = tokens.filter(token => /^\d/.test(token));
   const words = tokens.filter(
-    token => /^\D/.test(token) && !FILLER.test(token),
+    token =>
+      /^\D/.test(token) && !FILLER.test(token) && !OTHER_WEEKDAYS.test(token),
   );
   if (numbers.length === 3 && words.length === 0) {
     return fromNumbers(numbers);

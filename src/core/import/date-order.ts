@@ -24,7 +24,7 @@ const ORDER_NAMES: Readonly<Record<DateOrder, string>> = {
 
 const ROLES_IN_TRIP_ORDER = ['start', 'departure', 'end'];
 
-function spansIn(rows: readonly DatedRow[], order: DateOrder): number[] {
+export function spansIn(rows: readonly DatedRow[], order: DateOrder): number[] {
   return rows.flatMap(({ dates }) => {
     const from: Day | null = dates[0]?.[order] ?? null;
     const to: Day | null = dates[1]?.[order] ?? null;

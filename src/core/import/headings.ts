@@ -8,6 +8,7 @@ export type Role =
   | 'otherDate'
   | 'otherPlace'
   | 'exemption'
+  | 'traveller'
   | 'note'
   | 'length'
   | 'country'
@@ -21,31 +22,39 @@ export type Role =
 const WORDS: readonly (readonly [Role, string])[] = [
   ['exemption', '^exemption$'],
   [
+    'traveller',
+    '^(who|(travell?er|person|passenger|employee|family.member)(.name)?)$',
+  ],
+  [
     'note',
     'notes? comments? remarks? description details memo notiz(en)? bemerkung(en)? commentaires? notas?',
   ],
   [
     'otherDate',
-    'book(ed|ing) created updated modified added logged ^timestamp$ paid purchased? issued? issuing expir[a-z]+ valid(ity)? deadline due must latest by birth',
+    'book(ed|ing) created updated edited modified added logged ^timestamp$ paid purchased? issued? issuing expir[a-z]+ valid(ity)? deadline due must latest by birth visa window lookback allowed permitted',
   ],
   [
     'otherPlace',
-    'nationality citizenship passport home origin port airport airline currency ^state province',
+    'nationality citizenship passport home origin port airport airline currency ^state province previous next via layover stopover',
   ],
   ['length', 'days nights duration length total tage jours dias'],
   ['country', 'country countries nation iso[23]? land pays pais paese'],
   [
     'start',
-    'arriv[a-z]* arr entry enter(ed)? start(ed|s)? begin(ning|n)? from since first in checkin landed outbound von ab ankunft anreise einreise du debut entree desde llegada entrada inicio chegada dal inizio van aankomst',
+    'arriv[a-z]* arr entry enter(ed)? start(ed|s)? begin(ning|n)? checkin landed outbound ankunft anreise einreise debut entree llegada entrada inicio chegada inizio aankomst',
   ],
   [
     'departure',
-    'depart[a-z]* dep exit(ed)? left leav(e|ing) out checkout abreise ausreise abflug sortie salida saida partida partenza vertrek',
+    'depart[a-z]* dep exit(ed)? left leav(e|ing) checkout abreise ausreise abflug sortie salida saida partida partenza vertrek',
   ],
   [
     'end',
-    'end(ed|s|e)? to until till through thru finish(ed)? last return(ed|ing)? back bis ruckkehr au fin retour hasta regreso fim al fine ritorno tot',
+    'end(ed|s|e)? finish(ed)? return(ed|ing)? back ruckkehr fin retour regreso fim fine ritorno',
   ],
+  // Small words come last: "Departure from UK" is a departure.
+  ['start', 'from since first in von ab du desde dal van'],
+  ['departure', 'out'],
+  ['end', 'to until till through thru last bis au hasta al tot'],
   [
     'place',
     'destinations? location place where territory jurisdiction visited code ziel reiseziel destino',

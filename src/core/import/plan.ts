@@ -3,6 +3,8 @@ import { countryName } from '../countries';
 import {
   clashesInBatch,
   compareDates,
+  hasRunInto,
+  overlaps,
   type Clash,
   type StayDraft,
 } from '../stays';
@@ -57,18 +59,44 @@ export function planImport(
   const problems: RowProblem[] = [];
   const rows: SheetRow[] = [];
   const stays: StayDraft[] = [];
-  for (const { row, result } of read) {
+  const exported = new Set<StayDraft>();
+  for (const { row, result, isExported } of read) {
     if (result instanceof Fault) {
       problems.push(problemIn(row, result.cause));
     } else {
       rows.push(row);
       stays.push(result);
+      if (isExported) {
+        exported.add(result);
+      }
+    }
+  }
+
+  const clashes = clashesInBatch(log, stays, today);
+  // A log's open stay can run into its plans, and its export has to come back whole.
+  const openAt = stays.findIndex(
+    stay => stay.departure === null && exported.has(stay),
+  );
+  if (clashes[openAt]?.kind === 'overlap') {
+    const open = stays[openAt];
+    const plans = new Set(
+      stays.flatMap((stay, index) => {
+        const clash = clashes[index];
+        const twin = clash?.kind === 'duplicate' ? clash.other : stay;
+        return exported.has(stay) && hasRunInto(open, stay, today) ? twin : [];
+      }),
+    );
+    const kept = log.concat(
+      stays.filter((_, index) => clashes[index] === null),
+    );
+    if (kept.every(stay => plans.has(stay) || !overlaps(open, stay, today))) {
+      clashes[openAt] = null;
     }
   }
 
   const toAdd: StayDraft[] = [];
   const alreadyThere: StayDraft[] = [];
-  clashesInBatch(log, stays, today).forEach((clash, index) => {
+  clashes.forEach((clash, index) => {
     const stay = stays[index];
     if (clash === null) {
       toAdd.push(stay);

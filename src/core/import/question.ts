@@ -9,6 +9,10 @@ export interface Answers {
   /** The country of every row. */
   readonly country?: CountryCode;
   readonly dateOrder?: DateOrder;
+  /** Rows that look like flights are stays all the same. */
+  readonly shortStays?: true;
+  /** Whose rows to take; null for everyone's. */
+  readonly traveller?: string | null;
 }
 
 export interface Choice {

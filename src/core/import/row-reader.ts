@@ -9,9 +9,10 @@ import {
 } from '../stays';
 import { plainText, quoted } from './cell-text';
 import type { CountryReader } from './country-cell';
-import { meansStillThere, type DateOrder } from './date-cell';
+import { meansStillThere, readDateCell, type DateOrder } from './date-cell';
 import type { DatedRow } from './date-order';
 import type { Column } from './table';
+import { tripNotMade } from './trip-not-made';
 
 /** All that is decided once for a sheet. */
 export interface Layout {
@@ -23,6 +24,9 @@ export interface Layout {
   readonly startSide: 0 | 1;
   readonly order: DateOrder;
   readonly readCountry: CountryReader;
+  /** Whose rows to take; null for everyone's. */
+  readonly traveller: string | null;
+  readonly isOwnExport: boolean;
 }
 
 /** Why a row cannot be used. Returned, since throwing is slow by the thousand. */
@@ -105,10 +109,13 @@ function exemptionOf(cell: string): Exemption | null | Fault {
   );
 }
 
+const SHIFTED =
+  'Its cells do not line up with the headings: check their order, and put quotation marks round a cell with a comma.';
+
 export function rowReader(
   layout: Layout,
 ): (row: DatedRow) => StayDraft | Fault {
-  const { columns } = layout;
+  const { columns, country } = layout;
   const exemptionColumn = columns.find(({ role }) => role === 'exemption');
   const noteColumn =
     columns.find(({ role }) => role === 'note') ??
@@ -119,7 +126,7 @@ export function rowReader(
     if (!noteColumn) {
       return '';
     }
-    // Only the app's own export has exemptions, and its spaces are meant.
+    // Exemptions come from the app's own export, whose spaces are meant.
     if (exemptionColumn) {
       return unguardFormula(untrimmed[noteColumn.index] ?? '');
     }
@@ -130,7 +137,19 @@ export function rowReader(
     );
   };
 
+  const notMade = tripNotMade(columns, layout.traveller, layout.isOwnExport);
+  const isShifted = ({ cells }: DatedRow): boolean =>
+    (typeof country === 'number' &&
+      readDateCell(cells[country] ?? '') !== null) ||
+    (lastHeaded !== undefined &&
+      lastHeaded !== noteColumn &&
+      cells.slice(lastHeaded.index + 1).some(cell => /\d{4}/.test(cell)));
+
   return row => {
+    const reason = notMade(row);
+    if (reason !== null) {
+      return new Fault(reason);
+    }
     const fields = {
       countryCode: countryOf(row, layout),
       arrival: dateOf(row, layout, 'arrival'),
@@ -142,7 +161,7 @@ export function rowReader(
     };
     const fault = Object.values(fields).find(field => field instanceof Fault);
     if (fault) {
-      return fault;
+      return isShifted(row) ? new Fault(`${fault.cause} ${SHIFTED}`) : fault;
     }
     const parsed = stayDraftSchema.safeParse(fields);
     return parsed.success

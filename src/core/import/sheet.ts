@@ -1,10 +1,13 @@
 import { Refusal } from '../errors';
+import { CSV_HEADINGS } from '../export';
 import type { StayDraft } from '../stays';
-import { isAside } from './asides';
-import { findCountryColumn, findDateColumns } from './columns';
+import { withoutAsides } from './asides';
+import { findDateColumns } from './columns';
 import { countryReader } from './country-cell';
+import { findCountryColumn } from './country-column';
 import { readDateOrSerial } from './date-cell';
 import { findDateOrder, findStartSide, type DatedRow } from './date-order';
+import { findDoubt } from './doubts';
 import { Question, type Answers } from './question';
 import { Fault, rowReader, type Layout } from './row-reader';
 import { readRows, type SheetRow } from './rows';
@@ -13,6 +16,8 @@ import { findTable } from './table';
 export interface ReadRow {
   readonly row: SheetRow;
   readonly result: StayDraft | Fault;
+  /** The app wrote this row, so an empty departure was not forgotten. */
+  readonly isExported: boolean;
 }
 
 /**
@@ -71,15 +76,25 @@ export function readSheet(
       answers.startColumn === undefined ? findStartSide(rows, pair, order) : 0,
     order,
     readCountry,
+    traveller: answers.traveller ?? null,
+    isOwnExport: CSV_HEADINGS.every(
+      (heading, index) => table.columns[index]?.heading === heading,
+    ),
   };
-  const read = rowReader(layout);
-  const results = rows
-    .filter(row => !isAside(row, layout))
-    .map(row => ({ row, result: read(row) }));
-  if (results.length === 0) {
+  const candidates = withoutAsides(rows, layout);
+  if (candidates.length === 0) {
     throw noStays();
   }
-  return results;
+  const read = rowReader(layout);
+  const planned = CSV_HEADINGS.indexOf('Planned');
+  return (
+    findDoubt(candidates, layout, answers) ??
+    candidates.map(row => ({
+      row,
+      result: read(row),
+      isExported: layout.isOwnExport && Boolean(row.cells[planned]),
+    }))
+  );
 }
 
 function noStays(): Refusal {
