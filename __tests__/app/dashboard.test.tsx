@@ -102,9 +102,8 @@ test('the disclaimer stands with the figures and opens in full', async () => {
 test("a log of 183 UK midnights settles Settings' prior-residence switch", async () => {
   await launch({ stays: [stay('GB', '2025-05-01', '2025-11-17')] });
   await openTab('Settings');
-  const toggle = screen.getByRole('switch', {
-    name: /200 UK midnights in 2025\/26/,
-  });
+  expect(screen.getByText(/200 UK midnights in 2025\/26/)).toBeOnTheScreen();
+  const toggle = screen.getByRole('switch', { name: /^UK resident/ });
   expect(toggle).toBeChecked();
   expect(toggle).toBeDisabled();
 });

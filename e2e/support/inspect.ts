@@ -57,7 +57,11 @@ function layoutProblems({ minTarget }) {
 
 /** Runs in the page. Scales text as a phone's setting does, up to its cap. */
 function scaleText(scale) {
-  const texts = [...document.querySelectorAll('[dir=auto], input, textarea')];
+  const texts = [
+    ...document.querySelectorAll(
+      '[dir=auto], [dir=auto] span, input, textarea',
+    ),
+  ];
   texts.forEach(element => {
     element.style.fontSize = element.dataset.ownSize ?? element.style.fontSize;
   });
@@ -75,43 +79,35 @@ function scaleText(scale) {
   });
 }
 
-/** A tall window shows what a long page holds below the fold. */
-async function pictureInFull(page, name) {
-  if (process.env.FULL_PICTURES) {
-    const viewport = page.viewportSize();
-    await page.setViewportSize({ ...viewport, height: 3000 });
-    await page.screenshot({ path: `out/screens/full/${name}.png` });
-    await page.setViewportSize(viewport);
-  }
+async function axeProblems(page) {
+  await page.evaluate(`globalThis.axe ?? (() => {${axe.source}})()`);
+  const { violations } = await page.evaluate(() => globalThis.axe.run());
+  return violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
 }
 
 /**
- * Checks the screen in front with axe, then its layout: as it is, and 320 wide
- * with text at 200%. Pictures of both go to out/screens.
+ * Checks the screen in front with axe and for its layout, then its layout again
+ * at 320 wide with text at 200%. Pictures go to out/screens.
  */
 export async function inspect(page, name) {
+  const viewport = page.viewportSize();
+  const layout = () => page.evaluate(layoutProblems, { minTarget: MIN_TARGET });
   await page.evaluate(() => document.fonts.ready);
   await page.screenshot({ path: `out/screens/${name}.png` });
 
-  await page.evaluate(`globalThis.axe ?? (() => {${axe.source}})()`);
-  const { violations } = await page.evaluate(() => globalThis.axe.run());
-  const problems = violations.flatMap(({ id, nodes }) =>
-    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
-  );
-  problems.push(
-    ...(await page.evaluate(layoutProblems, { minTarget: MIN_TARGET })),
-  );
+  // axe passes over what is scrolled out of view.
+  await page.setViewportSize({ ...viewport, height: 3000 });
+  await page.screenshot({ path: `out/screens/full/${name}.png` });
+  const problems = [...(await axeProblems(page)), ...(await layout())];
 
-  await pictureInFull(page, name);
-
-  const viewport = page.viewportSize();
   await page.setViewportSize({ width: 320, height: 640 });
   await page.evaluate(scaleText, 2);
   await page.screenshot({ path: `out/screens/large-text/${name}.png` });
-  const cramped = await page.evaluate(layoutProblems, {
-    minTarget: MIN_TARGET,
-  });
-  problems.push(...cramped.map(problem => `At 320 and 200%: ${problem}`));
+  problems.push(
+    ...(await layout()).map(problem => `At 320 and 200%: ${problem}`),
+  );
   await page.evaluate(scaleText, 1);
   await page.setViewportSize(viewport);
 

@@ -25,15 +25,15 @@ export function RuleCard({
     words;
   const body = (
     <>
-      <Row wrap spread top gap="tight">
-        <Column gap="none" style={styles.title}>
+      <Column gap="none">
+        <Row wrap spread gap="tight">
           <Words variant="title">{name}</Words>
-          <Words variant="caption" tone="dim">
-            {period}
-          </Words>
-        </Column>
-        <Badge label={status.text} tone={status.tone} />
-      </Row>
+          <Badge label={status.text} tone={status.tone} />
+        </Row>
+        <Words variant="caption" tone="dim">
+          {period}
+        </Words>
+      </Column>
       {deadline && (
         <Column gap="none">
           <Words variant="figure" strong tone={deadline.tone}>
@@ -95,7 +95,6 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.summaryCard,
   },
   body: { gap: SPACE.medium, padding: SPACE.gutter },
-  title: { flexShrink: 1 },
   figure: { flexGrow: 1, minWidth: 76 },
   actions: {
     marginHorizontal: SPACE.gutter,

@@ -139,8 +139,8 @@ export function cardSentence({
 }: CardWords): string {
   return spoken(
     name,
-    period,
     status.text,
+    period,
     deadline && `${deadline.headline} ${deadline.reason}`,
     `${daysLeft.value} ${daysLeft.label}`,
     ...figures.map(({ label, value }) => `${label}: ${value}`),

@@ -71,17 +71,18 @@ export function SettingsScreen(): React.JSX.Element {
           <SwitchRow
             icon="landmark"
             label="UK resident in earlier years"
-            hint={`${priorResidenceQuestion(taxYear)} ${priorResidenceOrigin(
-              prior,
-            )} The overseas threshold is ${overseasThreshold(
+            hint={`Overseas threshold: ${overseasThreshold(
               prior.resident,
-            )} days.`}
+            )} days`}
             on={prior.resident}
             disabled={prior.source.kind === 'log'}
             onChange={on =>
               task.run(() => dispatch(answerUkResidence(taxYear, on)))
             }
           />
+          <Words variant="caption" tone="dim">
+            {priorResidenceQuestion(taxYear)} {priorResidenceOrigin(prior)}
+          </Words>
         </Column>
       </Section>
       <Section title="Display">

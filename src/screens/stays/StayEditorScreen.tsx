@@ -22,6 +22,7 @@ import {
 } from '../../hooks';
 import { selectStays } from '../../redux/selectors';
 import { deleteStay, saveStay } from '../../redux/thunks/stay-thunks';
+import { GRID_TEXT_SCALE } from '../../themes';
 import type { RouteProps } from '../../types/routes';
 import { ConflictOffers } from './ConflictOffers';
 import { StayDetailsFields } from './StayDetailsFields';
@@ -69,7 +70,11 @@ export function StayEditorScreen({
       footer={
         <>
           {broken.length > 0 && !saving.error && (
-            <Words variant="caption" tone="warning">
+            <Words
+              variant="caption"
+              tone="warning"
+              maxFontSizeMultiplier={GRID_TEXT_SCALE}
+            >
               This stay breaks {broken.join(' and ')}. You can still save it.
             </Words>
           )}
