@@ -68,9 +68,9 @@ test('an error goes when another field mends it', async () => {
   await choose('Window', 'Rolling');
   await type('Window in days', '90');
   await tap('Save');
-  expect(screen.getByText(/shorter than the limit/)).toBeOnTheScreen();
+  expect(screen.getByText(/longer than the limit/)).toBeOnTheScreen();
   await type('Limit in days', '30');
-  expect(screen.queryAllByText(/shorter than|Check the/).length).toBe(0);
+  expect(screen.queryAllByText(/longer than|Check the/).length).toBe(0);
 
   await type('Window in days', '');
   await choose('Window', 'Fixed');

@@ -51,7 +51,12 @@ test.each([
   ['name', ['', '  ', 'x'.repeat(61)], /1 to 60 characters/, {}],
   ['countries', [[]], /at least one/, {}],
   ['rollingDays', ['', '0', '3661'], /1 to 3660/, { windowType: 'rolling' }],
-  ['rollingDays', ['182'], /shorter than the limit/, { windowType: 'rolling' }],
+  [
+    'rollingDays',
+    ['182', '183'],
+    /longer than the limit/,
+    { windowType: 'rolling' },
+  ],
   ['fixedStart', ['', '2027-02-30'], /date/, FIXED],
   ['fixedEnd', ['2027-02-28'], /before the start/, FIXED],
 ])('%s refuses %j', (field, values, message, others) => {
@@ -65,7 +70,7 @@ test.each([
 test.each([
   { limitDays: '366', warnAtDaysLeft: '90' },
   { limitDays: '1', warnAtDaysLeft: '0', name: 'x'.repeat(60) },
-  { windowType: 'rolling', rollingDays: '183' },
+  { windowType: 'rolling', rollingDays: '184' },
   FIXED,
 ])('%j can be stored and edited again', changes => {
   const rule = stored(changes);

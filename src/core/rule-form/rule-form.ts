@@ -34,10 +34,11 @@ export const ruleFormSchema = z.discriminatedUnion('windowType', [
       windowType: z.literal('rolling'),
       rollingDays: typedDays(RULE_FIELDS.rollingDays),
     })
-    // With the two numbers swapped, the rule would never warn.
-    .refine(({ limitDays, rollingDays }) => rollingDays >= limitDays, {
+    // A window that cannot hold more than the limit could never be broken.
+    .refine(({ limitDays, rollingDays }) => rollingDays > limitDays, {
       path: ['rollingDays'],
-      message: 'The window cannot be shorter than the limit.',
+      message:
+        'The window must be longer than the limit, or no stay could break it. For a single visit, use fixed dates that run past the last allowed day.',
       when: ({ issues }) => issues.length === 0,
     }),
   anyWindow
