@@ -58,9 +58,7 @@ test('a booked autumn trip limits 1 June to 30 days, and a 31st is warned about'
       );
       await look('editor-warning');
       await tap(page, 'Leave on 30 Jun 2027');
-      await page
-        .getByText('You can still save it')
-        .waitFor({ state: 'hidden' });
+      await page.getByText('Before you save').waitFor({ state: 'hidden' });
 
       await tap(page, 'Back');
       await look('discard');

@@ -107,3 +107,16 @@ test("a log of 183 UK midnights settles Settings' prior-residence switch", async
   expect(toggle).toBeChecked();
   expect(toggle).toBeDisabled();
 });
+
+test('the card for where the traveller is comes first', async () => {
+  await launch({ stays: [stay('GB', '2027-01-02')] });
+  expect(
+    screen
+      .getAllByText(/^(Schengen|US|UK) \S+( \w+)?$/)
+      .map(({ props }) => props.children),
+  ).toEqual([
+    'UK Statutory Residence',
+    'Schengen 90/180',
+    'US Substantial Presence',
+  ]);
+});

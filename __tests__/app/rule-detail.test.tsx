@@ -21,7 +21,7 @@ test('Schengen traces dates to stays, gives reasons, and names a past overstay',
   expect(screen.getByLabelText('Arrival')).toHaveDisplayValue('2026-12-01');
 });
 
-test('an unlogged gap is filled from the rule, which then counts it', async () => {
+test('an unlogged gap is filled from the rule, with both travel dates', async () => {
   await launch({
     stays: [stay('TH', '2026-06-01', '2026-12-20'), stay('TH', '2026-12-31')],
   });
@@ -31,7 +31,7 @@ test('an unlogged gap is filled from the rule, which then counts it', async () =
   await chooseCountry('Country', 'Austria');
   await tap('Save');
   shows('No unlogged dates');
-  shows('80 days left');
+  shows('78 days left');
 });
 
 test('the planner finds the earliest entry and fills in the editor', async () => {
@@ -60,7 +60,7 @@ test('the US test shows both conditions, next year, and a later year by the plan
   shows('Does not hold: 0');
   shows(/^Up to 122 US days in 2028/);
   await tap('Show 2028');
-  shows('Not met in 2028, on your plans: weighted total 106 5/6, under 183');
+  shows('Not met in 2028, on your plans: weighted total 106 5/6, under 183.');
 });
 
 test("an earlier UK year's prior residence is answered for that year alone", async () => {
@@ -69,10 +69,10 @@ test("an earlier UK year's prior residence is answered for that year alone", asy
   shows('No, from your answer for 2026/27.');
   await tap('Show 2025/26');
   shows(/^Assumed yes until you answer/);
-  shows('Depends on your ties: 4 ties would mean residence');
+  shows('Depends on your ties: 4 ties would mean residence.');
 
   await tap('No, I was not', 'radio');
-  shows('Under the overseas threshold of 46 days, with 25 to spare');
+  shows('Under the overseas threshold of 46 days, with 25 to spare.');
   expect(
     rows('SELECT tax_year FROM uk_answers').flatMap(Object.values),
   ).toEqual([2025, 2026]);
@@ -100,4 +100,28 @@ test('what if works on a custom rule, for a past date too', async () => {
   shows('40 days left');
   await tap('Back to today');
   shows('56 days left');
+});
+
+test('the planner says when the assumed departure is too late, and marks booked dates', async () => {
+  await launch({
+    stays: [stay('FR', '2026-12-01'), stay('ES', '2027-02-01', '2027-03-15')],
+  });
+  await tap(/^Schengen/);
+  await tap('Plan a trip');
+  await type('Leaving on', '2027-01-16');
+  expect(screen.queryByText(/^That is too late/)).toBeNull();
+  await type('Leaving on', '2027-02-01');
+  shows(/^That is too late\. Leave by 16 Jan 2027 to keep your Spain trip/);
+  expect(
+    screen.getByRole('button', {
+      name: /^Monday 1 February 2027.*Already booked: Spain/,
+    }),
+  ).toBeOnTheScreen();
+});
+
+test('a later UK year says what it assumes of the open stay', async () => {
+  await launch({ today: '2027-03-30', stays: [stay('GB', '2027-03-20')] });
+  await tap(/^UK Statutory/);
+  await tap('Show 2027/28');
+  shows('Forecasts assume that you leave the United Kingdom tomorrow.');
 });

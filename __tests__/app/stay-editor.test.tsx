@@ -152,16 +152,39 @@ test('a planned stay says by when the open one must end', async () => {
   await launch({ stays: [stay('FR', '2026-12-01')] });
   await enterStay('Spain', '2027-02-01', '2027-03-15');
   expect(
-    screen.getByText(/that stay must end by 16 Jan 2027/),
+    screen.getByText(/That stay must end by 16 Jan 2027/),
   ).toBeOnTheScreen();
 });
 
-test('a UK stay says when it passes the overseas threshold', async () => {
-  await launch();
-  await enterStay('United Kingdom', '2027-01-10', '2027-02-25');
+test('a UK stay is judged in each tax year that it touches, plans included', async () => {
+  await launch({ stays: [stay('GB', '2027-06-01', '2027-06-21')] });
+  await enterStay('United Kingdom', '2027-01-10', '2027-04-10');
   expect(
-    screen.getByText(/not under the overseas threshold of 46/),
+    screen.getByText(
+      /^2026\/27 in all, with your plans: 86 midnights\. Depends on your ties/,
+    ),
   ).toBeOnTheScreen();
+  expect(
+    screen.getByText(
+      /^2027\/28 in all, with your plans: 24 midnights\. Depends on your ties/,
+    ),
+  ).toBeOnTheScreen();
+});
+
+test('a long stay at home fits around the trips already logged', async () => {
+  await launch({
+    stays: [stay('US', '2026-03-01', '2026-03-10'), september()],
+  });
+  await enterStay('Australia', '2026-01-01');
+  await tap(/^Fit it around the 2 stays already logged/, 'checkbox');
+  await tap('Save');
+  expect(storedStays()).toEqual([
+    ['AU', '2026-01-01', '2026-03-01'],
+    ['US', '2026-03-01', '2026-03-10'],
+    ['AU', '2026-03-10', '2026-09-01'],
+    ['ES', '2026-09-01', '2026-09-30'],
+    ['AU', '2026-09-30', null],
+  ]);
 });
 
 test('an exemption does not follow the stay to another country or length', async () => {

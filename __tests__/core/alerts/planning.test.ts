@@ -132,13 +132,27 @@ describe('wording', () => {
         '2027-01-06',
         ['FR', '2027-01-01'],
         ['ES', '2027-05-01', end],
-      )[0];
+      ).find(text => text.includes('days left'));
     expect(before('2027-05-05')).toContain(
       'Last safe day: 26 Mar 2027, to keep your Spain trip',
     );
     expect(before('2027-05-20')).toContain(
       'Last safe day: 31 Mar 2027. This stay already breaks your Spain trip',
     );
+  });
+
+  test('a leave-by date that a booked trip sets is alerted before the status changes', () => {
+    const stays = [
+      stayOf('FR', '2026-12-01', null),
+      stayOf('ES', '2027-02-01', '2027-03-15'),
+    ];
+    const alerts = planOf(schengen, stays, day('2027-01-02')).upcoming.filter(
+      alert => alert.level === 'leave_by',
+    );
+    expect(alerts.map(alert => `${iso(alert.day)} ${alert.title}`)).toEqual([
+      '2027-01-06 Schengen 90/180: Leave by 16 Jan 2027',
+      '2027-01-16 Schengen 90/180: Leave by 16 Jan 2027',
+    ]);
   });
 
   test('after a stay has ended, the last safe day says what it assumes', () => {

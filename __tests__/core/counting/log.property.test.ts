@@ -9,6 +9,7 @@ import {
   clashesInBatch,
   compareStays,
   conflictsOf,
+  piecesAround,
   stayDraftSchema,
 } from '../../../src/core/stays';
 import { between, check, stayFrom } from './arbitraries';
@@ -222,4 +223,26 @@ test('a batch admits what fits, and names a real clash for the rest', () => {
       expect(clashingPairs(log, START)).toEqual([]);
     }
   });
+});
+
+test('a stay fitted around others keeps them all, overlaps none and covers its dates', () => {
+  let fitted = 0;
+  check(400, fc.tuple(steps, crowded), ([sequence, draft]) =>
+    play(sequence, ({ after: stays, today }) => {
+      const edit = { draft, editingId: null, accepted: {}, around: true };
+      if (piecesAround(stays, edit, today).length === 0) {
+        return;
+      }
+      const stamps = { now: 'now', newId: () => `piece-${++fitted}` };
+      const after = applyChange(
+        stays,
+        changeForEdit(stays, edit, today, stamps),
+      );
+      const covered = after.flatMap(stay => datesIn(stay, today));
+      expect(after).toEqual(expect.arrayContaining([...stays]));
+      expect(clashingPairs(after, today)).toEqual(clashingPairs(stays, today));
+      expect(covered).toEqual(expect.arrayContaining(datesIn(draft, today)));
+    }),
+  );
+  expect(fitted).toBeGreaterThan(100);
 });

@@ -180,6 +180,35 @@ describe.each(KINDS)('%s equals the day-by-day reference', kind => {
     });
   });
 
+  test('leaving by the date given keeps the trip that it names', () => {
+    check(300, world(kind), ({ today, rule, stays }) => {
+      const { openStay, safeUntil } = ruleSummary(
+        indexHistory(stays, today),
+        rule,
+        {},
+      );
+      const { departure, limit } = safeUntil;
+      if (
+        openStay &&
+        !openStay.exemption &&
+        limit.kind === 'trip' &&
+        !limit.alreadyBroken
+      ) {
+        const dates = countedDates(
+          rule,
+          closing(stays, departure ?? today),
+          today,
+        );
+        const lastDate = limit.stay.departure - (kind === 'uk_srt' ? 1 : 0);
+        const unbroken = date => date <= lastDate && dates.has(date);
+        const broken = brokenDates(rule, dates);
+        for (let date = limit.day; unbroken(date); date++) {
+          expect(broken).not.toContain(date);
+        }
+      }
+    });
+  });
+
   test('in the editor', () => {
     const choice = fc.tuple(
       world(kind),

@@ -13,7 +13,7 @@ export interface AlertSource {
 
 interface DatedAlert extends AlertSource {
   readonly id: string;
-  /** A rule's status, the UK's overseas threshold, or a document's lead days. */
+  /** A rule's status, the UK's overseas threshold, a leave-by date, or a document's lead days. */
   readonly level: string;
   readonly day: Day;
 }

@@ -9,12 +9,18 @@ import { countryName } from '../countries';
 import type { OutlookDay } from '../figures';
 import type { History } from '../history';
 import { isOwnRule, type Rule } from '../rules';
-import { daysLeftCaption, purposeOf, statusLine, tripName } from '../wording';
+import {
+  daysLeftCaption,
+  purposeOf,
+  statusLine,
+  tripName,
+  withinLimit,
+} from '../wording';
 import type { AlertText } from './alert';
 import { lastDayFrom, type LastDay } from './last-day';
 
 /** A typed name stays off the lock screen, so its countries stand for it. */
-function subjectOf(rule: Rule): string {
+export function subjectOf(rule: Rule): string {
   if (!isOwnRule(rule)) {
     return rule.name;
   }
@@ -62,6 +68,13 @@ function deadlineOf(rule: Rule, day: Day, lastDay: LastDay): string {
 
 function adviceOn(history: History, rule: Rule, reading: OutlookDay): string {
   const { day, daysLeft } = reading;
+  const stillThere =
+    history.openStay?.countryCode === 'GB' && history.openStay.arrival <= day;
+  if (rule.kind === 'uk_srt' && daysLeft === -1 && stillThere) {
+    return `That counts tonight: leave before midnight to stay ${withinLimit(
+      rule,
+    )}.`;
+  }
   if (daysLeft < (rule.kind === 'watchlist' ? 1 : 0)) {
     return '';
   }

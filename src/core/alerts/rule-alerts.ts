@@ -13,6 +13,7 @@ import {
 import type { DeviceState, ReviewedAlert } from './delivery';
 import { limitText } from './limit-text';
 import { planOverseasAlerts } from './overseas-alerts';
+import { planTripAlerts } from './trip-alerts';
 
 const LEVELS: readonly AlertLevel[] = ['none', 'warning', 'exceeded'];
 const RANKS = { ok: 0, warning: 1, exceeded: 2 } as const;
@@ -112,5 +113,12 @@ export function planRuleAlerts(
       sent: [...plan.sent, ...uk.sent, ...outranked],
     };
   }
-  return silenced ? { ...plan, due: null, upcoming: [] } : plan;
+  if (silenced) {
+    return { ...plan, due: null, upcoming: [] };
+  }
+  const { upcoming } = plan;
+  const forTrips = planTripAlerts(history, rule).filter(
+    ({ day }) => !upcoming.some(alert => alert.day === day),
+  );
+  return { ...plan, upcoming: [...upcoming, ...forTrips] };
 }

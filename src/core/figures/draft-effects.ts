@@ -1,4 +1,4 @@
-import type { Day } from '../calendar';
+import { taxYearOf, type Day } from '../calendar';
 import {
   brokenTripOn,
   firstBrokenDay,
@@ -16,15 +16,16 @@ import {
 } from '../forecast';
 import { indexHistory, intersect, type History } from '../history';
 import { coversCountry, type Rule } from '../rules';
+import type { UkAnswers } from '../settings';
 import {
   applyChange,
-  conflictsOf,
   lastDayOf,
-  settle,
+  resolve,
   type ResolvedEdit,
   type Stay,
   type StayDraft,
 } from '../stays';
+import { ukYear, type UkYear } from '../uk-srt';
 import { meterFor } from './meter-for';
 
 export interface OpenStayDeadline extends SafeUntil {
@@ -43,67 +44,107 @@ export interface DraftEffect extends Reading {
   readonly lastSafe: SafeUntil;
   /** For a planned stay: by when the open stay, if it counts too, must end. */
   readonly openStayDeadline: OpenStayDeadline | null;
+  /** For the UK rule: the latest tax years that the stay touches, with it in. */
+  readonly taxYears: readonly UkYear[];
 }
 
 /** The id that the draft has where a result names it as a trip. */
 export const DRAFT_ID = 'draft';
+
+const TAX_YEARS_SHOWN = 3;
 
 /** One effect for each enabled rule that the draft counts toward. */
 export function draftEffects(
   history: History,
   rules: readonly Rule[],
   edit: ResolvedEdit,
+  ukAnswers: UkAnswers = {},
 ): DraftEffect[] {
-  const { draft } = edit;
-  const others = historyAround(history, edit);
-  let withDraft: History | undefined;
+  const { others, draft } = historyAround(history, edit);
+  const since = edit.draft.arrival;
+  let whole: History | undefined;
+  const withDraft = (): History =>
+    (whole ??= changed(others, [asStay(draft, DRAFT_ID)], []));
   const effects: DraftEffect[] = [];
   for (const rule of rules) {
     if (!rule.enabled || !coversCountry(rule, draft.countryCode)) {
       continue;
     }
-    const meter = meterFor(others, rule, draft.arrival);
-    if (!touches(meter, draft)) {
+    const meter = meterFor(others, rule, since);
+    if (!touches(meter, edit.draft)) {
       continue;
     }
     const open = openStayUnder(meter);
-    let openStayDeadline: OpenStayDeadline | null = null;
-    if (open && lastDayOf(open, history.today) < draft.arrival) {
-      withDraft ??= adding(others, draft);
-      openStayDeadline = deadlineOf(
-        meterFor(withDraft, rule, history.today),
-        open,
-        draft,
-      );
-    }
-    effects.push({ ...effectOn(meter, draft), openStayDeadline });
+    const effect = effectOn(meter, draft, since);
+    effects.push({
+      ...effect,
+      openStayDeadline:
+        open && lastDayOf(open, history.today) < draft.arrival
+          ? deadlineOf(meterFor(withDraft(), rule, history.today), open, draft)
+          : null,
+      taxYears:
+        rule.kind === 'uk_srt'
+          ? taxYearsOver(withDraft(), ukAnswers, since, effect.day)
+          : [],
+    });
   }
   return effects;
 }
 
-/** The log without the stay being edited, and with the accepted offers made. */
-function historyAround(history: History, edit: ResolvedEdit): History {
-  const { stays, today } = history;
-  let pieces = 0;
-  const { saved, removedIds } = settle(
-    conflictsOf(stays, edit, today),
-    edit.accepted,
-    {
-      now: '',
-      newId: () => `${DRAFT_ID}-${++pieces}`,
-    },
-  );
-  const change = { saved, removedIds: removedIds.concat(edit.editingId ?? []) };
-  return saved.length + change.removedIds.length === 0
-    ? history
-    : indexHistory(applyChange(stays, change), today);
+function asStay(draft: StayDraft, id: string): Stay {
+  return { ...draft, id, createdAt: '', updatedAt: '' };
 }
 
-function adding({ stays, today }: History, draft: StayDraft): History {
-  const stay = { ...draft, id: DRAFT_ID, createdAt: '', updatedAt: '' };
-  return indexHistory(
-    applyChange(stays, { saved: [stay], removedIds: [] }),
-    today,
+function changed(
+  history: History,
+  saved: readonly Stay[],
+  removedIds: readonly string[],
+): History {
+  return saved.length + removedIds.length === 0
+    ? history
+    : indexHistory(
+        applyChange(history.stays, { saved, removedIds }),
+        history.today,
+      );
+}
+
+/**
+ * The log without the stay being edited, and with the accepted offers made.
+ * Of a draft in pieces, all but the last are in it already.
+ */
+function historyAround(
+  history: History,
+  edit: ResolvedEdit,
+): { others: History; draft: StayDraft } {
+  let ids = 0;
+  const newId = (): string => `${DRAFT_ID}-${++ids}`;
+  const { pieces, saved, removedIds } = resolve(
+    history.stays,
+    edit,
+    history.today,
+    { now: '', newId },
+  );
+  const earlier = pieces.slice(0, -1).map(piece => asStay(piece, newId()));
+  return {
+    others: changed(
+      history,
+      [...saved, ...earlier],
+      removedIds.concat(edit.editingId ?? []),
+    ),
+    draft: pieces[pieces.length - 1],
+  };
+}
+
+function taxYearsOver(
+  history: History,
+  answers: UkAnswers,
+  from: Day,
+  to: Day,
+): UkYear[] {
+  const last = taxYearOf(to);
+  const count = Math.min(last - taxYearOf(from) + 1, TAX_YEARS_SHOWN);
+  return Array.from({ length: count }, (_, index) =>
+    ukYear(history, answers, last - count + 1 + index),
   );
 }
 
@@ -119,7 +160,8 @@ function touches(meter: Meter, draft: StayDraft): boolean {
 function effectOn(
   meter: Meter,
   draft: StayDraft,
-): Omit<DraftEffect, 'openStayDeadline'> {
+  since: Day,
+): Omit<DraftEffect, 'openStayDeadline' | 'taxYears'> {
   const span = spanOf(draft, meter.history.today, meter.countsNights);
   const day = span?.to ?? draft.arrival;
   const trial = span ? meter.withVisit(draft, span) : meter.days;
@@ -132,7 +174,7 @@ function effectOn(
     ...readingOn(meter, day, trial),
     rule: meter.rule,
     day,
-    breaksOn: span && firstBrokenDay(meter, trial, span.from, day),
+    breaksOn: span && firstBrokenDay(meter, trial, since, day),
     breaksTrip: brokenLater === null ? null : brokenTripOn(meter, brokenLater),
     lastSafe: lastSafeDeparture(meter, draft, draft.arrival, horizon),
   };

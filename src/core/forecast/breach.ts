@@ -10,7 +10,7 @@ export interface Breach {
 }
 
 export interface BrokenTrip extends Breach {
-  /** True if the rule is broken on that day even without the new stay. */
+  /** True if the trip breaks the rule, then or later, even without the new stay. */
   readonly alreadyBroken: boolean;
 }
 
@@ -70,9 +70,13 @@ export function laterDayBroken(
 }
 
 export function brokenTripOn(meter: Meter, day: Day): BrokenTrip {
+  const { days } = meter;
+  const tripEnd = days.gapFrom(day) - 1;
   return {
     day,
     stay: stayCountedOn(meter, day),
-    alreadyBroken: isBrokenOn(meter, meter.days, day),
+    alreadyBroken:
+      isBrokenOn(meter, days, day) ||
+      firstBrokenDay(meter, days, day, tripEnd) !== null,
   };
 }

@@ -3,7 +3,7 @@ import type { CountryCode } from '../countries';
 import { hasDay, intersect, type DaySet } from '../history';
 import { statusOf, type Rule, type Status } from '../rules';
 import type { Stay } from '../stays';
-import { breachFrom, type Breach } from './breach';
+import { breachFrom, firstBrokenDay, isBrokenOn, type Breach } from './breach';
 import { horizonFrom, lastSafeDeparture, type SafeUntil } from './longest-stay';
 import { usedOn, type Meter, type Visit } from './meter';
 import { rollingReset } from './rolling';
@@ -30,6 +30,16 @@ export interface Summary extends Reading {
   readonly safeUntil: SafeUntil;
   /** The open stay, if it has begun and counts toward this rule. */
   readonly openStay: Stay | null;
+  /** The same, where it has not begun and so holds only its arrival date. */
+  readonly plannedOpenStay: Stay | null;
+  /** Where this year's limit is already broken: what becomes of later years. */
+  readonly laterYears: LaterYears | null;
+}
+
+export interface LaterYears {
+  readonly breach: Breach | null;
+  /** The first day that breaks one if the open stay goes on. */
+  readonly stayingOn: Day | null;
 }
 
 export function readingOn(
@@ -73,10 +83,37 @@ function nextResetOf(meter: Meter): Day | null {
   }
 }
 
+function laterYearsOf(
+  meter: Meter,
+  visit: Visit,
+  staying: boolean,
+): LaterYears | null {
+  const { rule, history, days } = meter;
+  const { today } = history;
+  const yearly = rule.windowType !== 'rolling' && rule.windowType !== 'fixed';
+  if (!yearly || !isBrokenOn(meter, days, today)) {
+    return null;
+  }
+  const next = meter.windowOn(today).to + 1;
+  const { to } = meter.windowOn(next);
+  return {
+    breach: breachFrom(meter, next),
+    stayingOn: staying
+      ? firstBrokenDay(
+          meter,
+          meter.withVisit(visit, { from: today + 1, to }),
+          next,
+          to,
+        )
+      : null,
+  };
+}
+
 export function summarise(meter: Meter, visit: Visit): Summary {
   const { rule, history } = meter;
   const { today } = history;
   const openStay = openStayUnder(meter);
+  const begun = openStay !== null && openStay.arrival <= today;
   return {
     ...readingOn(meter, today),
     rule,
@@ -86,7 +123,9 @@ export function summarise(meter: Meter, visit: Visit): Summary {
     nextReset: nextResetOf(meter),
     nextBreach: breachFrom(meter, today + 1),
     safeUntil: lastSafeDeparture(meter, visit, today + 1),
-    openStay: openStay && openStay.arrival <= today ? openStay : null,
+    openStay: begun ? openStay : null,
+    plannedOpenStay: begun ? null : openStay,
+    laterYears: laterYearsOf(meter, visit, begun),
   };
 }
 

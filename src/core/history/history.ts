@@ -6,6 +6,7 @@ import {
   firstIndexWhere,
   hasRunInto,
   type Stay,
+  type StayDates,
 } from '../stays';
 import { Runs } from './runs';
 
@@ -79,6 +80,13 @@ export function staysOn(history: History, day: Day): Stay[] {
   return staysTouching(history, { from: day, to: day });
 }
 
+/** The stays with a departure that hold any of the range's nights. */
+export function bookedNights(history: History, nights: DayRange): Stay[] {
+  return staysTouching(history, nights).filter(
+    ({ departure }) => departure !== null && departure > nights.from,
+  );
+}
+
 /** The open stay if it has begun, or else the last to arrive of today's stays. */
 export function currentStay(history: History): Stay | null {
   const { openStay, today } = history;
@@ -111,4 +119,21 @@ export function unloggedGaps(history: History, range: DayRange): DayRange[] {
   const past = { from: range.from, to: Math.min(range.to, today) };
   const logged = staysTouching(history, past).map(stay => datesOf(stay, today));
   return new Runs(logged).gapsIn(past);
+}
+
+/**
+ * The dates of a stay that fills a gap. It shares a travel date with the stay
+ * on each side, and is still going on if the gap runs up to today.
+ */
+export function datesFilling(
+  history: History,
+  { from, to }: DayRange,
+): StayDates {
+  const logged = (day: Day): boolean => staysOn(history, day).length > 0;
+  const arrival = logged(from - 1) ? from - 1 : from;
+  if (logged(to + 1)) {
+    return { arrival, departure: to + 1 };
+  }
+  const ongoing = to === history.today && history.openStay === null;
+  return { arrival, departure: ongoing ? null : to };
 }

@@ -1,6 +1,7 @@
 import { formatRange, type Day } from '../calendar';
 import { countryInSentence } from '../countries';
 import { Refusal } from '../errors';
+import { piecesAround } from './around';
 import {
   conflictsOf,
   type Conflict,
@@ -9,13 +10,15 @@ import {
 } from './conflicts';
 import { stayDraftSchema } from './draft-schema';
 import { datesOf } from './overlap';
-import type { LogChange, Stay } from './stay';
+import type { LogChange, Stay, StayDraft } from './stay';
 
 /** The offer that the traveller took, by the neighbour's id. */
 export type AcceptedOffers = Readonly<Partial<Record<string, OfferKind>>>;
 
 export interface ResolvedEdit extends StayEdit {
   readonly accepted: AcceptedOffers;
+  /** Keeps the neighbours, and saves the draft's pieces between them. */
+  readonly around?: boolean;
 }
 
 export interface Stamps {
@@ -23,12 +26,12 @@ export interface Stamps {
   readonly newId: () => string;
 }
 
-export interface Settlement extends LogChange {
+interface Settlement extends LogChange {
   readonly unresolved: readonly Conflict[];
 }
 
 /** What the accepted offers do to the neighbours. The draft is not part of it. */
-export function settle(
+function settle(
   conflicts: readonly Conflict[],
   accepted: AcceptedOffers,
   { now, newId }: Stamps,
@@ -52,6 +55,26 @@ export function settle(
   return { saved, removedIds, unresolved };
 }
 
+export interface Resolution extends Settlement {
+  /** What is saved of the draft, oldest first: as a rule, the draft itself. */
+  readonly pieces: readonly StayDraft[];
+}
+
+export function resolve(
+  stays: readonly Stay[],
+  edit: ResolvedEdit,
+  today: Day,
+  stamps: Stamps,
+): Resolution {
+  const pieces = edit.around ? piecesAround(stays, edit, today) : [];
+  return pieces.length > 0
+    ? { pieces, saved: [], removedIds: [], unresolved: [] }
+    : {
+        pieces: [edit.draft],
+        ...settle(conflictsOf(stays, edit, today), edit.accepted, stamps),
+      };
+}
+
 /**
  * The draft and its accepted offers as one change, the draft first in `saved`.
  * Throws a Refusal if the draft is invalid or a conflict has no accepted offer.
@@ -70,21 +93,25 @@ export function changeForEdit(
   if (edit.editingId !== null && !original) {
     throw new Refusal('This stay has been deleted. Add it again to keep it.');
   }
-  const { saved, removedIds, unresolved } = settle(
-    conflictsOf(stays, edit, today),
-    edit.accepted,
+  const { pieces, saved, removedIds, unresolved } = resolve(
+    stays,
+    { ...edit, draft: parsed.data },
+    today,
     stamps,
   );
   if (unresolved.length > 0) {
     throw new Refusal(overlapMessage(unresolved[0].neighbour, today));
   }
-  const stay: Stay = {
-    ...parsed.data,
-    id: original?.id ?? stamps.newId(),
-    createdAt: original?.createdAt ?? stamps.now,
-    updatedAt: stamps.now,
-  };
-  return { saved: [stay, ...saved], removedIds };
+  const own = pieces.map((piece, index): Stay => {
+    const kept = index === 0 ? original : undefined;
+    return {
+      ...piece,
+      id: kept?.id ?? stamps.newId(),
+      createdAt: kept?.createdAt ?? stamps.now,
+      updatedAt: stamps.now,
+    };
+  });
+  return { saved: [...own, ...saved], removedIds };
 }
 
 function overlapMessage(neighbour: Stay, today: Day): string {

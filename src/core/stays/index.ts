@@ -1,3 +1,4 @@
+export * from './around';
 export * from './batch';
 export * from './conflicts';
 export * from './draft-schema';

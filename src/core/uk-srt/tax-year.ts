@@ -1,9 +1,11 @@
 import { taxYearOf, ukTaxYear, type Day, type DayRange } from '../calendar';
 import type { CountryCode } from '../countries';
 import {
+  lastSafeDeparture,
   summarise,
   tenseOf,
   visitTo,
+  type SafeUntil,
   type Summary,
   type Tense,
 } from '../forecast';
@@ -118,6 +120,8 @@ export function countryTie(
 export interface UkSummary extends Summary {
   readonly kind: 'uk_srt';
   readonly year: UkYear;
+  /** For an open stay: safe until, were the overseas threshold the limit. */
+  readonly overseasUntil: SafeUntil | null;
 }
 
 export function ukSummary(
@@ -125,9 +129,16 @@ export function ukSummary(
   rule: Rule,
   answers: UkAnswers,
 ): UkSummary {
+  const visit = visitTo('GB');
+  const summary = summarise(ukMeter(history, rule), visit);
+  const year = ukYear(history, answers, taxYearOf(history.today));
+  const overseas = { ...rule, limitDays: year.overseasThreshold };
   return {
-    ...summarise(ukMeter(history, rule), visitTo('GB')),
+    ...summary,
     kind: 'uk_srt',
-    year: ukYear(history, answers, taxYearOf(history.today)),
+    year,
+    overseasUntil:
+      summary.openStay &&
+      lastSafeDeparture(ukMeter(history, overseas), visit, history.today + 1),
   };
 }

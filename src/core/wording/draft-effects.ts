@@ -1,10 +1,19 @@
-import { counted, formatDay } from '../calendar';
+import { counted, formatDay, formatTaxYear } from '../calendar';
 import { countryInSentence } from '../countries';
 import type { DraftEffect, OpenStayDeadline } from '../figures';
-import { breaksOn, daysLeftCaption, statusLine, unitOf } from './limits';
+import type { Rule } from '../rules';
+import type { UkYear } from '../uk-srt';
+import {
+  assumedLeaving,
+  breaksOn,
+  daysLeftCaption,
+  statusLine,
+  unitOf,
+} from './limits';
 import { line, linesOf, type Line } from './line';
-import { obstacleOf, purposeOf } from './safe-until';
+import { obstacleOf, periodEndLine, purposeOf } from './safe-until';
 import { tripName } from './stays';
+import { ukStanding } from './uk-srt';
 
 function readingLine(effect: DraftEffect): Line {
   const { rule, day, used, daysLeft } = effect;
@@ -27,23 +36,42 @@ function lastSafeLine({
     return line(`No departure date works: ${obstacleOf(limit)}.`);
   }
   if (limit.kind === 'horizon') {
-    return line('This rule sets no departure date within 12 months.', 'dim');
+    return (
+      periodEndLine(rule) ??
+      line('This rule sets no departure date within 12 months.', 'dim')
+    );
   }
   const label =
     rule.kind === 'uk_srt' ? 'Last departure' : 'Last safe departure';
   return line(`${label}: ${formatDay(departure)}, ${purposeOf(rule, limit)}.`);
 }
 
-function openStayLine({ stay, departure, limit }: OpenStayDeadline): Line {
+function openStayLine(
+  rule: Rule,
+  { stay, departure, limit }: OpenStayDeadline,
+): Line {
   const where = countryInSentence(stay.countryCode);
   const when = departure === null ? 'today' : `by ${formatDay(departure)}`;
-  const assumption = `These figures assume that you leave ${where} today.`;
+  const assumption = `These figures assume that you leave ${where} ${assumedLeaving(
+    rule,
+  )}.`;
   return limit.kind === 'horizon'
     ? line(`${assumption} You can stay there until this trip begins.`, 'dim')
     : line(
-        `${assumption} To keep your plans, that stay must end ${when}.`,
+        `${assumption} That stay must end ${when}, ${purposeOf(rule, limit)}.`,
         'warning',
       );
+}
+
+function taxYearLine({ taxYear, withPlans, overseasThreshold }: UkYear): Line {
+  const { text, tone } = ukStanding(withPlans, overseasThreshold);
+  return line(
+    `${formatTaxYear(taxYear)} in all, with your plans: ${counted(
+      withPlans.days,
+      'midnight',
+    )}. ${text}`,
+    tone,
+  );
 }
 
 export function breaksRule(effect: DraftEffect): boolean {
@@ -51,10 +79,7 @@ export function breaksRule(effect: DraftEffect): boolean {
 }
 
 /** What the stay being entered does to one rule. */
-export function effectLines(
-  effect: DraftEffect,
-  ukOverseasThreshold: number,
-): Line[] {
+export function effectLines(effect: DraftEffect): Line[] {
   const { rule, breaksTrip, openStayDeadline } = effect;
   return linesOf(
     effect.breaksOn !== null &&
@@ -64,7 +89,7 @@ export function effectLines(
         breaksTrip.alreadyBroken
           ? `It adds to ${tripName(
               breaksTrip.stay,
-            )}, which is already over the limit.`
+            )}, which breaks the rule already.`
           : `It breaks ${tripName(breaksTrip.stay)}, which then ${breaksOn(
               rule,
               breaksTrip,
@@ -72,14 +97,8 @@ export function effectLines(
         'danger',
       ),
     readingLine(effect),
-    rule.kind === 'uk_srt' &&
-      effect.breaksOn === null &&
-      effect.used >= ukOverseasThreshold &&
-      line(
-        `That is not under the overseas threshold of ${ukOverseasThreshold}, so residence depends on your ties.`,
-        'warning',
-      ),
+    ...effect.taxYears.map(taxYearLine),
     lastSafeLine(effect),
-    openStayDeadline && openStayLine(openStayDeadline),
+    openStayDeadline && openStayLine(rule, openStayDeadline),
   );
 }

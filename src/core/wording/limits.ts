@@ -17,6 +17,11 @@ export function unitOf(rule: Rule): string {
   return rule.kind === 'uk_srt' ? 'midnight' : 'day';
 }
 
+/** When forecasts end an open stay. The UK count already holds tonight. */
+export function assumedLeaving(rule: Rule): string {
+  return rule.kind === 'uk_srt' ? 'tomorrow' : 'today';
+}
+
 /** Completes "to stay …". */
 export function withinLimit(rule: Rule): string {
   const limit = counted(rule.limitDays, unitOf(rule));

@@ -1,11 +1,17 @@
 import { formatDay, formatRange, formatTaxYear, yearOf } from '../calendar';
-import { countryInSentence } from '../countries';
+
 import type { RuleSummary } from '../figures';
 import { breaksOn, daysLeftCaption, mixedFraction, statusLine } from './limits';
 import { line, linesOf, spoken, type Line } from './line';
-import { leaveBy, safeUntilLine, type Deadline } from './safe-until';
+import {
+  leaveBy,
+  openStayAssumption,
+  periodEndLine,
+  safeUntilLine,
+  type Deadline,
+} from './safe-until';
 import { tripName } from './stays';
-import { ukYearLines } from './uk-srt';
+import { overseasDeadline, ukYearLines } from './uk-srt';
 import { sptVerdict } from './us-spt';
 
 export interface Figure {
@@ -59,53 +65,64 @@ function figuresOf(summary: RuleSummary): Figure[] {
   return [first, { label: 'Limit', value: `${limit}` }, ...reset];
 }
 
+function hasEnded({ window, today }: RuleSummary): boolean {
+  return window.to < today;
+}
+
 function mainLines(summary: RuleSummary, deadline: Deadline | null): Line[] {
   if (summary.kind === 'us_spt') {
     return [sptVerdict(summary.year)];
   }
   if (summary.kind === 'uk_srt') {
-    return ukYearLines(summary.year);
+    return linesOf(overseasDeadline(summary), ...ukYearLines(summary.year));
   }
-  const { rule, today, window, safeUntil } = summary;
-  if (window.to < today) {
-    return [line('This period has ended', 'dim')];
+  const { rule, safeUntil } = summary;
+  if (hasEnded(summary)) {
+    return linesOf(periodEndLine(rule));
   }
   return deadline ? [] : [safeUntilLine(rule, safeUntil)];
 }
 
-function forecastLines({
-  rule,
-  nextBreach,
-  nextReset,
-  openStay,
-}: RuleSummary): Line[] {
-  const restsOnLeaving =
-    nextBreach !== null ||
+function forecastLines(summary: RuleSummary): Line[] {
+  const { rule, nextBreach, nextReset, laterYears, plannedOpenStay } = summary;
+  // Once this year's limit is broken, the news is what happens to the next.
+  const breach = laterYears ? laterYears.breach : nextBreach;
+  const stayingOn = laterYears?.stayingOn ?? null;
+  const again = laterYears ? ', for the new year' : '';
+  const restsOnAssumption =
+    breach !== null ||
+    plannedOpenStay !== null ||
     (rule.windowType === 'rolling' && nextReset !== null);
   return linesOf(
-    nextBreach &&
+    stayingOn !== null &&
       line(
-        `On your plans, ${tripName(nextBreach.stay)} ${breaksOn(
-          rule,
-          nextBreach,
-        )}`,
+        `Staying on ${breaksOn(rule, { day: stayingOn })}${again}.`,
         'warning',
       ),
-    openStay !== null &&
-      restsOnLeaving &&
+    breach &&
       line(
-        `${
-          nextBreach ? 'That forecast' : 'The reset date'
-        } assumes that you leave ${countryInSentence(
-          openStay.countryCode,
-        )} today`,
-        'dim',
+        `On your plans, ${tripName(breach.stay)} ${breaksOn(
+          rule,
+          breach,
+        )}${again}.`,
+        'warning',
       ),
+    restsOnAssumption && openStayAssumption(summary),
   );
 }
 
+function daysLeftOf(summary: RuleSummary): Figure {
+  const { rule, used, daysLeft } = summary;
+  return hasEnded(summary)
+    ? { value: `${used}`, label: 'used; the period has ended' }
+    : {
+        value: `${Math.max(0, daysLeft)}`,
+        label: daysLeftCaption(rule, daysLeft),
+      };
+}
+
 export function cardWords(summary: RuleSummary): CardWords {
-  const { rule, daysLeft, used, limit, status } = summary;
+  const { rule, used, limit, status } = summary;
   const deadline = leaveBy(summary);
   const dependsOnTies =
     summary.kind === 'uk_srt' && summary.year.soFar.standing === 'ties';
@@ -117,10 +134,7 @@ export function cardWords(summary: RuleSummary): CardWords {
         ? line('Check your ties', 'warning')
         : statusLine(rule, summary),
     deadline,
-    daysLeft: {
-      value: `${Math.max(0, daysLeft)}`,
-      label: daysLeftCaption(rule, daysLeft),
-    },
+    daysLeft: daysLeftOf(summary),
     share: used / limit,
     figures: figuresOf(summary),
     lines: [...mainLines(summary, deadline), ...forecastLines(summary)],

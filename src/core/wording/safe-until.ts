@@ -1,7 +1,8 @@
 import { formatDay } from '../calendar';
+import { countryInSentence } from '../countries';
 import type { SafeUntil, StayLimit, Summary } from '../forecast';
 import type { Rule } from '../rules';
-import { withinLimit } from './limits';
+import { assumedLeaving, withinLimit } from './limits';
 import { line, type Line, type Tone } from './line';
 import { tripName } from './stays';
 
@@ -17,9 +18,9 @@ export function purposeOf(rule: Rule, limit: StayLimit): string {
     return `to stay ${withinLimit(rule)}`;
   }
   return limit.alreadyBroken
-    ? `as each day adds to ${tripName(
+    ? `so as not to add to ${tripName(
         limit.stay,
-      )}, which is already over the limit`
+      )}, which breaks the rule as things stand`
     : `to keep ${tripName(limit.stay)}`;
 }
 
@@ -29,7 +30,7 @@ export function obstacleOf(limit: StayLimit): string {
     return 'the limit is used up';
   }
   return limit.alreadyBroken
-    ? `${tripName(limit.stay)} is already over the limit`
+    ? `${tripName(limit.stay)} breaks the rule already`
     : `even one more day would break ${tripName(limit.stay)}`;
 }
 
@@ -57,6 +58,13 @@ export function leaveBy({
   if (daysLeft >= (rule.kind === 'watchlist' ? 1 : 0)) {
     return { headline: 'Leave today', reason, tone: 'danger' };
   }
+  if (rule.kind === 'uk_srt' && daysLeft === -1) {
+    return {
+      headline: 'Leave before midnight',
+      reason: `to stay ${withinLimit(rule)}: tonight's is counted here already`,
+      tone: 'danger',
+    };
+  }
   // Leaving does not undo a tax test, but it does end an overstay.
   return rule.kind === 'schengen' || rule.kind === 'custom'
     ? {
@@ -67,34 +75,67 @@ export function leaveBy({
     : null;
 }
 
+/** A fixed period says nothing about the days after it. */
+export function periodEndLine({ fixedEnd }: Rule): Line | null {
+  return fixedEnd === null
+    ? null
+    : line(
+        `This rule counts only to ${formatDay(
+          fixedEnd,
+        )}. Later days are not checked.`,
+        'warning',
+      );
+}
+
 /** How long a stay from tomorrow can last. */
 export function safeUntilLine(
   rule: Rule,
   { departure, limit }: SafeUntil,
 ): Line {
+  const premise = 'if you are there from tomorrow';
   if (departure === null) {
     return line(
-      `No room for a stay from tomorrow: ${obstacleOf(limit)}`,
+      `No room for a stay from tomorrow: ${obstacleOf(limit)}.`,
       'warning',
     );
   }
   if (limit.kind === 'horizon') {
-    return line(
-      `A stay from tomorrow stays ${withinLimit(
-        rule,
-      )} for all of the next 12 months`,
+    return (
+      periodEndLine(rule) ??
+      line(
+        `You stay ${withinLimit(
+          rule,
+        )} for the next 12 months, even ${premise}.`,
+      )
     );
   }
+  const purpose = purposeOf(rule, limit);
   if (rule.kind === 'uk_srt') {
+    return line(`Leave by ${formatDay(departure)} ${premise}, ${purpose}.`);
+  }
+  const until = `Safe until ${formatDay(departure)} ${premise}`;
+  return line(limit.kind === 'trip' ? `${until}, ${purpose}.` : `${until}.`);
+}
+
+/** What the forecasts take for granted about a stay with no departure. */
+export function openStayAssumption({
+  rule,
+  openStay,
+  plannedOpenStay,
+}: Summary): Line | null {
+  if (plannedOpenStay) {
     return line(
-      `A stay from tomorrow must end by ${formatDay(departure)} ${purposeOf(
-        rule,
-        limit,
-      )}`,
+      `Forecasts count only the first day of ${tripName(plannedOpenStay)}.`,
+      'warning',
     );
   }
-  const until = `Safe until ${formatDay(departure)} on a stay from tomorrow`;
-  return line(
-    limit.kind === 'trip' ? `${until}, ${purposeOf(rule, limit)}` : until,
+  return (
+    openStay &&
+    line(
+      `Forecasts assume that you leave ${countryInSentence(
+        openStay.countryCode,
+      )} ${assumedLeaving(rule)}.`,
+      'dim',
+    )
   );
 }

@@ -9,6 +9,7 @@ import {
 import { countryName } from '../countries';
 import type { Release } from '../forecast';
 import type { EntryOption, SchengenDay, SchengenDayState } from '../schengen';
+import type { Stay } from '../stays';
 import { spoken } from './line';
 import { tripName } from './stays';
 
@@ -76,11 +77,10 @@ export function releaseWords({ used, freedOn }: Release): {
   };
 }
 
-export function entrySentence({
-  entry,
-  days,
-  cutShortBy,
-}: EntryOption): string {
+export function entrySentence(
+  { entry, days, cutShortBy }: EntryOption,
+  booked: Stay | undefined,
+): string {
   return spoken(
     formatDayInFull(entry),
     days === 0
@@ -89,5 +89,6 @@ export function entrySentence({
           entry + days - 1,
         )}`,
     cutShortBy && `Cut short by ${tripName(cutShortBy.stay)}`,
+    booked && `Already booked: ${countryName(booked.countryCode)}`,
   );
 }

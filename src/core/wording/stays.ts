@@ -63,6 +63,22 @@ export function conflictTitle(neighbour: Stay): string {
     : `Overlaps your stay in ${where}, ${stayDates(neighbour)}`;
 }
 
+const PIECES_NAMED = 4;
+
+export function piecesInWords(pieces: readonly StayDates[]): string {
+  const named = pieces
+    .slice(0, PIECES_NAMED)
+    .map(dates =>
+      dates.departure === null
+        ? `${formatDay(dates.arrival)} onwards`
+        : stayDates(dates),
+    );
+  const others = pieces.length - named.length;
+  return (others > 0 ? [...named, counted(others, 'more stay')] : named).join(
+    ', and ',
+  );
+}
+
 /** An offer's name, and the dates that it leaves the neighbour with. */
 export function offerWords(
   { kind, remains }: Offer,
@@ -78,16 +94,11 @@ export function offerWords(
     replace: `Replace the ${name} stay`,
     close: `Close the ${name} stay`,
   }[kind];
-  const pieces = remains.map(dates =>
-    dates.departure === null
-      ? `${formatDay(dates.arrival)} onwards`
-      : stayDates(dates),
-  );
   return {
     label,
     hint:
-      pieces.length === 0
+      remains.length === 0
         ? 'It will be deleted.'
-        : `It becomes ${pieces.join(', and ')}.`,
+        : `It becomes ${piecesInWords(remains)}.`,
   };
 }

@@ -1,8 +1,15 @@
-import { counted, formatRange, formatTaxYear, ukTaxYear } from '../calendar';
+import {
+  counted,
+  formatDay,
+  formatRange,
+  formatTaxYear,
+  ukTaxYear,
+} from '../calendar';
 import {
   AUTOMATIC_UK_DAYS,
   type PriorResidence,
   type UkFigures,
+  type UkSummary,
   type UkYear,
 } from '../uk-srt';
 import { line, linesOf, type Line } from './line';
@@ -14,7 +21,7 @@ export function ukStanding(
 ): Line {
   if (standing === 'automatic_uk') {
     return line(
-      `Automatic UK test met: ${AUTOMATIC_UK_DAYS} midnights or more`,
+      `Automatic UK test met: ${AUTOMATIC_UK_DAYS} midnights or more.`,
       'danger',
     );
   }
@@ -22,13 +29,13 @@ export function ukStanding(
     ? line(
         `Under the overseas threshold of ${overseasThreshold} days, with ${
           overseasThreshold - 1 - days
-        } to spare`,
+        } to spare.`,
       )
     : line(
         `Depends on your ties: ${counted(
           fewestTies,
           'tie',
-        )} would mean residence`,
+        )} would mean residence.`,
         'warning',
       );
 }
@@ -50,12 +57,12 @@ export function ukYearLines({
     figures.standing === 'ties' &&
       !figures.automaticOverseas &&
       line(
-        `You are not under the overseas threshold of ${overseasThreshold} days`,
+        `You are not under the overseas threshold of ${overseasThreshold} days.`,
         'dim',
       ),
     figures.daysIfDeemed > figures.days &&
       line(
-        `${figures.daysIfDeemed} days if deemed: with 3 or more ties, UK dates without a midnight count too`,
+        `${figures.daysIfDeemed} days if deemed: with 3 or more ties, UK dates without a midnight count too.`,
         'warning',
       ),
     figures.standing === 'overseas' &&
@@ -64,14 +71,47 @@ export function ukYearLines({
         `With your plans it is ${counted(
           withPlans.days,
           'midnight',
-        )}, and would depend on your ties`,
+        )}, and would depend on your ties.`,
         'warning',
       ),
     assumed &&
       line(
-        'Assuming that you were UK resident in one of the three tax years before',
+        'Assuming that you were UK resident in one of the three tax years before.',
         'dim',
       ),
+  );
+}
+
+/** For an open stay: when the overseas threshold would be reached. */
+export function overseasDeadline({
+  rule,
+  today,
+  year,
+  overseasUntil,
+}: UkSummary): Line | null {
+  const { soFar, overseasThreshold } = year;
+  const purpose = 'to stay under the overseas threshold';
+  if (
+    overseasUntil === null ||
+    rule.limitDays <= overseasThreshold ||
+    soFar.days > overseasThreshold
+  ) {
+    return null;
+  }
+  if (soFar.days === overseasThreshold) {
+    return line(
+      `Leave before midnight ${purpose}: tonight's is counted here already.`,
+      'warning',
+    );
+  }
+  const { departure, limit } = overseasUntil;
+  if (departure === null || limit.kind === 'horizon') {
+    return null;
+  }
+  const plans = limit.kind === 'trip' ? ', with your plans' : '';
+  return line(
+    `Leave by ${formatDay(departure)} ${purpose}${plans}.`,
+    departure - today <= rule.warnAtDaysLeft ? 'warning' : 'plain',
   );
 }
 

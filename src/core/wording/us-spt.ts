@@ -17,12 +17,12 @@ export function sptVerdict({ year, tense, soFar, withPlans }: SptYear): Line {
     future: `in ${year}, on your plans`,
   }[tense];
   if (figures.met) {
-    return line(`Test met ${when}: ${total}`, 'danger');
+    return line(`Test met ${when}: ${total}.`, 'danger');
   }
   return line(
     figures.totalReached
-      ? `Not met ${when}: ${total}, but under ${SPT_MINIMUM_DAYS} days in the year`
-      : `Not met ${when}: ${total}, under ${SPT_TOTAL}`,
+      ? `Not met ${when}: ${total}, but under ${SPT_MINIMUM_DAYS} days in the year.`
+      : `Not met ${when}: ${total}, under ${SPT_TOTAL}.`,
   );
 }
 

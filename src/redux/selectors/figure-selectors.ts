@@ -2,7 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { taxYearOf } from '../../core/calendar';
 import { ruleSummary } from '../../core/figures';
 import { currentStay, indexHistory, unsettledTrip } from '../../core/history';
-import type { Rule } from '../../core/rules';
+import { coversCountry, type Rule } from '../../core/rules';
 import { priorResidence } from '../../core/uk-srt';
 import type { StoreState } from '../types';
 import {
@@ -29,6 +29,17 @@ export const selectRuleSummary = createSelector(
 );
 
 export const selectCurrentStay = createSelector([selectHistory], currentStay);
+
+/** The rules of the country that the traveller is in come first. */
+export const selectCardRules = createSelector(
+  [selectActiveRules, selectCurrentStay],
+  (rules, stay) => {
+    const here = rules.filter(
+      rule => stay && coversCountry(rule, stay.countryCode),
+    );
+    return [...new Set([...here, ...rules])];
+  },
+);
 
 export const selectUnsettledTrip = createSelector(
   [selectHistory],

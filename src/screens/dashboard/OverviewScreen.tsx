@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import type { Rule } from '../../core/rules';
 import { useStoreValue } from '../../hooks';
-import { selectActiveRules, selectRuleSummary } from '../../redux/selectors';
+import { selectCardRules, selectRuleSummary } from '../../redux/selectors';
 import { AlertsOffBanner } from '../alerts/AlertsOffBanner';
 import { EstimateLink } from '../legal/EstimateLink';
 import { SummaryCard } from '../rule-detail/SummaryCard';
@@ -36,7 +36,7 @@ const renderCard = ({ item }: { item: Rule }): React.JSX.Element => (
 
 export function OverviewScreen(): React.JSX.Element {
   const navigation = useNavigation();
-  const rules = useStoreValue(selectActiveRules);
+  const rules = useStoreValue(selectCardRules);
   const empty = useStoreValue(state => state.stays.length === 0);
   const addStay = (): void => navigation.navigate('StayEditor');
   return (

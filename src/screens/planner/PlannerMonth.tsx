@@ -2,6 +2,7 @@ import React, { memo } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Column, DayCell, Heading, Lines, MonthGrid } from '../../components';
 import { formatMonth, formatRange, type Day } from '../../core/calendar';
+import { bookedNights, type History } from '../../core/history';
 import { SCHENGEN_LIMIT, type EntryOption } from '../../core/schengen';
 import { entrySentence, line, tripName, type Line } from '../../core/wording';
 import { usePalette, type Palette, type Tone } from '../../themes';
@@ -14,17 +15,27 @@ export interface EntryLook {
 
 export function entryLooks(
   palette: Palette,
-): Record<'full' | 'shorter' | 'cutShort', EntryLook> {
+): Record<'full' | 'shorter' | 'cutShort' | 'booked', EntryLook> {
   return {
     full: {
       label: 'A full 90',
       tone: 'ok',
-      swatch: { backgroundColor: palette.accentTint },
+      swatch: {
+        backgroundColor: palette.accentTint,
+        borderWidth: 1,
+        borderRadius: 8,
+        borderColor: palette.accentText,
+      },
     },
     shorter: {
       label: 'Limited by days used',
       tone: 'plain',
       swatch: { backgroundColor: palette.input },
+    },
+    booked: {
+      label: 'Already booked',
+      tone: 'plain',
+      swatch: { backgroundColor: palette.countryFills[0] },
     },
     cutShort: {
       label: 'Cut short by a booked trip',
@@ -65,14 +76,14 @@ function cutShortLines(options: readonly EntryOption[]): Line[] {
 interface PlannerMonthProps {
   /** The month's entry dates, in order. */
   options: readonly EntryOption[];
-  today: Day;
+  history: History;
   weekStart: number;
   onPick: (entry: Day, days: number) => void;
 }
 
 export const PlannerMonth = memo(function PlannerMonthView({
   options,
-  today,
+  history,
   weekStart,
   onPick,
 }: PlannerMonthProps) {
@@ -82,15 +93,17 @@ export const PlannerMonth = memo(function PlannerMonthView({
     const option = options[day - from];
     const unhindered =
       option.days === SCHENGEN_LIMIT ? looks.full : looks.shorter;
-    const look = option.cutShortBy ? looks.cutShort : unhindered;
+    const free = option.cutShortBy ? looks.cutShort : unhindered;
+    const booked = bookedNights(history, { from: day, to: day })[0];
+    const look = booked ? looks.booked : free;
     return (
       <DayCell
         day={day}
-        label={entrySentence(option)}
+        label={entrySentence(option, booked)}
         mark={`${option.days}d`}
         markTone={look.tone}
         patches={[look.swatch]}
-        isToday={day === today}
+        isToday={day === history.today}
         onPress={() => onPick(day, option.days)}
       />
     );

@@ -1,22 +1,14 @@
 import React, { useCallback, useMemo, useState } from 'react';
-import { DateField, Legend, ListPage, Notice, Words } from '../../components';
-import {
-  TYPED_DATE_PROBLEM,
-  formatDay,
-  isoOf,
-  monthAround,
-  parseTypedDate,
-  type Day,
-} from '../../core/calendar';
-import { countryInSentence } from '../../core/countries';
+import { Legend, ListPage, Words } from '../../components';
+import { monthAround, type Day } from '../../core/calendar';
 import { withOpenStayEnding } from '../../core/history';
 import { planEntries, type EntryOption } from '../../core/schengen';
-import { lastDayOf } from '../../core/stays';
 import { useStoreValue } from '../../hooks';
 import { selectHistory } from '../../redux/selectors';
 import { usePalette } from '../../themes';
 import type { RouteProps } from '../../types/routes';
 import { EstimateLink } from '../legal/EstimateLink';
+import { LeavingAssumption, assumedEnd } from './LeavingAssumption';
 import { PlannerMonth, entryLooks } from './PlannerMonth';
 import { WantedDays } from './WantedDays';
 
@@ -39,25 +31,15 @@ export function PlannerScreen({
   const { today, openStay } = history;
   const [leavingText, setLeavingText] = useState<string | null>(null);
 
-  const soonest = openStay ? lastDayOf(openStay, today) : today;
-  const typed = leavingText === null ? soonest : parseTypedDate(leavingText);
-  const leaving = Math.max(typed ?? soonest, soonest);
-  const tooSoon =
-    typed === leaving ? null : `Choose ${formatDay(soonest)} or later.`;
-
-  const options = useMemo(
-    () =>
-      planEntries(
-        leaving === soonest ? history : withOpenStayEnding(history, leaving),
-      ),
-    [history, leaving, soonest],
-  );
-  const months = useMemo(() => byMonth(options), [options]);
+  const leaving = openStay ? assumedEnd(openStay, today, leavingText) : today;
   // No trip can begin before the traveller has left where they are.
-  const afterLeaving =
-    openStay && openStay.arrival <= today
-      ? options.filter(option => option.entry >= leaving)
-      : options;
+  const first = openStay && openStay.arrival <= today ? leaving : today;
+  const assumed = useMemo(
+    () => (leaving === today ? history : withOpenStayEnding(history, leaving)),
+    [history, leaving, today],
+  );
+  const options = useMemo(() => planEntries(assumed, first), [assumed, first]);
+  const months = useMemo(() => byMonth(options), [options]);
   const plan = useCallback(
     (arrival: Day, days: number) =>
       navigation.navigate('StayEditor', {
@@ -78,7 +60,7 @@ export function PlannerScreen({
         renderItem: ({ item }) => (
           <PlannerMonth
             options={item}
-            today={today}
+            history={assumed}
             weekStart={weekStart}
             onPick={plan}
           />
@@ -90,21 +72,14 @@ export function PlannerScreen({
         booked trip. Tap one to plan that stay.
       </Words>
       {openStay && (
-        <Notice
-          title={`Assuming you leave ${countryInSentence(
-            openStay.countryCode,
-          )} ${leaving === today ? 'today' : `on ${formatDay(leaving)}`}`}
-        >
-          <DateField
-            label="Leaving on"
-            around={soonest}
-            value={leavingText ?? isoOf(soonest)}
-            error={typed === null ? TYPED_DATE_PROBLEM : tooSoon}
-            onChange={setLeavingText}
-          />
-        </Notice>
+        <LeavingAssumption
+          history={history}
+          openStay={openStay}
+          text={leavingText}
+          onChange={setLeavingText}
+        />
       )}
-      <WantedDays options={afterLeaving} onPick={plan} />
+      <WantedDays history={assumed} options={options} onPick={plan} />
       <Legend entries={Object.values(entryLooks(palette))} />
       <EstimateLink />
     </ListPage>

@@ -1,18 +1,22 @@
 import React, { useState } from 'react';
-import { Column, Notice, PillButton, TextField } from '../../components';
+import { Column, Notice, PillButton, TextField, Words } from '../../components';
 import { counted, formatDay, formatRange, type Day } from '../../core/calendar';
+import { bookedNights, type History } from '../../core/history';
 import {
   SCHENGEN_LIMIT,
   earliestEntry,
   type EntryOption,
 } from '../../core/schengen';
+import { tripName } from '../../core/wording';
 
 interface WantedDaysProps {
+  history: History;
   options: readonly EntryOption[];
   onPick: (entry: Day, days: number) => void;
 }
 
 export function WantedDays({
+  history,
   options,
   onPick,
 }: WantedDaysProps): React.JSX.Element {
@@ -20,6 +24,9 @@ export function WantedDays({
   const days = Number(text);
   const valid = Number.isInteger(days) && days >= 1 && days <= SCHENGEN_LIMIT;
   const found = valid ? earliestEntry(options, days) : null;
+  const clash =
+    found &&
+    bookedNights(history, { from: found.entry, to: found.entry + days - 2 })[0];
   return (
     <Column>
       <TextField
@@ -43,6 +50,9 @@ export function WantedDays({
             to: found.entry + days - 1,
           })}.`}
         >
+          {clash && (
+            <Words tone="warning">These dates overlap {tripName(clash)}.</Words>
+          )}
           <PillButton
             compact
             label="Plan this stay"

@@ -15,10 +15,11 @@ export function HowLong({
   more = [],
   children,
 }: HowLongProps): React.JSX.Element {
-  const { text, tone } = safeUntilLine(summary.rule, summary.safeUntil);
   return (
     <Section title="How long you can stay">
-      <Lines lines={[{ text: `${text}.`, tone }, ...more]} />
+      <Lines
+        lines={[safeUntilLine(summary.rule, summary.safeUntil), ...more]}
+      />
       {children}
     </Section>
   );

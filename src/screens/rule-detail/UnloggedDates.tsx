@@ -1,5 +1,5 @@
 import React from 'react';
-import { useNavigation } from '@react-navigation/native';
+
 import { MenuRow, Section, ShortList } from '../../components';
 import {
   FIRST_DAY,
@@ -11,6 +11,7 @@ import {
 import { unloggedGaps, type History } from '../../core/history';
 import { useStoreValue } from '../../hooks';
 import { selectToday } from '../../redux/selectors';
+import { useFillGap } from './useFillGap';
 
 interface UnloggedDatesProps {
   history: History;
@@ -21,7 +22,7 @@ export function UnloggedDates({
   history,
   window,
 }: UnloggedDatesProps): React.JSX.Element | null {
-  const navigation = useNavigation();
+  const fillGap = useFillGap();
   // Under a what-if, dates that are still to come are not missing from the log.
   const past = {
     from: Math.max(window.from, FIRST_DAY),
@@ -54,11 +55,7 @@ export function UnloggedDates({
             icon="add"
             label={formatRange(gap)}
             value={counted(lengthOf(gap), 'day')}
-            onPress={() =>
-              navigation.navigate('StayEditor', {
-                prefill: { arrival: gap.from, departure: gap.to },
-              })
-            }
+            onPress={() => fillGap(gap)}
           />
         )}
       />

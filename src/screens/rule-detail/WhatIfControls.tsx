@@ -6,6 +6,7 @@ import {
   LinkButton,
   Row,
   SwitchRow,
+  Words,
 } from '../../components';
 import {
   TYPED_DATE_PROBLEM,
@@ -41,12 +42,15 @@ export function WhatIfControls({
   }
   const runsOn =
     openStay !== null &&
-    openStay.arrival <= today &&
     date !== null &&
-    date > today;
-  const assumedEnd = runsOn
-    ? history.stays.find(stay => stay.id === openStay.id)?.departure ?? date
-    : today;
+    date > Math.max(today, openStay.arrival);
+  const assumption =
+    runsOn &&
+    `Your stay in ${countryInSentence(
+      openStay.countryCode,
+    )} is assumed to run until ${formatDay(
+      history.stays.find(stay => stay.id === openStay.id)?.departure ?? date,
+    )}.`;
   return (
     <Column>
       <DateField
@@ -70,16 +74,17 @@ export function WhatIfControls({
           />
         ))}
       </Row>
-      {runsOn && (
-        <SwitchRow
-          label="I leave today"
-          hint={`Your stay in ${countryInSentence(
-            openStay.countryCode,
-          )} is assumed to run until ${formatDay(assumedEnd)}.`}
-          on={leaveToday}
-          onChange={setLeaveToday}
-        />
-      )}
+      {assumption &&
+        (openStay.arrival <= today ? (
+          <SwitchRow
+            label="I leave today"
+            hint={assumption}
+            on={leaveToday}
+            onChange={setLeaveToday}
+          />
+        ) : (
+          <Words tone="warning">{assumption}</Words>
+        ))}
     </Column>
   );
 }

@@ -24,9 +24,10 @@ import { selectStays } from '../../redux/selectors';
 import { deleteStay, saveStay } from '../../redux/thunks/stay-thunks';
 import { GRID_TEXT_SCALE } from '../../themes';
 import type { RouteProps } from '../../types/routes';
-import { ConflictOffers } from './ConflictOffers';
+
 import { StayDetailsFields } from './StayDetailsFields';
 import { StayEffects } from './StayEffects';
+import { StayOverlaps } from './StayOverlaps';
 import { useStayForm } from './useStayForm';
 
 export function StayEditorScreen({
@@ -39,7 +40,7 @@ export function StayEditorScreen({
     stays.find(stay => stay.id === route.params?.stayId),
   );
   const form = useStayForm(original, route.params?.prefill);
-  const { fields, draft, conflicts, effects, accepted } = form;
+  const { fields, draft, effects, accepted, around } = form;
   const guard = useLeaveGuard(fields.formState.isDirty);
   const saving = useTask();
   const deleting = useTask();
@@ -48,7 +49,12 @@ export function StayEditorScreen({
 
   const save = fields.handleSubmit(async valid => {
     await dispatch(
-      saveStay({ draft: valid, editingId: original?.id ?? null, accepted }),
+      saveStay({
+        draft: valid,
+        editingId: original?.id ?? null,
+        accepted,
+        around,
+      }),
     );
     guard.leave();
   });
@@ -75,7 +81,7 @@ export function StayEditorScreen({
               tone="warning"
               maxFontSizeMultiplier={GRID_TEXT_SCALE}
             >
-              This stay breaks {broken.join(' and ')}. You can still save it.
+              Before you save: this stay breaks {broken.join(' and ')}.
             </Words>
           )}
           <ErrorLine message={saving.error} />
@@ -89,14 +95,10 @@ export function StayEditorScreen({
       }
     >
       <StayDetailsFields form={form} />
-      <ConflictOffers
-        conflicts={conflicts}
-        accepted={accepted}
-        onChange={form.setAccepted}
-      />
+      <StayOverlaps form={form} />
       {draft && (
         <StayEffects
-          draft={draft}
+          drafts={around ? form.pieces : [draft]}
           effects={effects}
           onUseDeparture={day =>
             fields.setValue('departure', isoOf(day), {

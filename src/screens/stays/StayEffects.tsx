@@ -8,46 +8,47 @@ import {
   Badge,
   Heading,
 } from '../../components';
-import { formatDay, taxYearOf, type Day } from '../../core/calendar';
+import { formatDay, type Day } from '../../core/calendar';
 import type { DraftEffect } from '../../core/figures';
 import type { StayDraft } from '../../core/stays';
-import { overseasThreshold, priorResidence } from '../../core/uk-srt';
+
 import { breaksRule, effectLines, stayLength } from '../../core/wording';
 import { useStoreValue } from '../../hooks';
-import { selectHistory, selectUkAnswers } from '../../redux/selectors';
+import { selectToday } from '../../redux/selectors';
 import { EstimateLink } from '../legal/EstimateLink';
 
 interface StayEffectsProps {
-  draft: StayDraft;
+  /** The stay, or the pieces that it is saved as. */
+  drafts: readonly StayDraft[];
   effects: readonly DraftEffect[];
   onUseDeparture: (departure: Day) => void;
 }
 
 /** What the stay does to each rule. It warns, and never blocks a save. */
 export function StayEffects({
-  draft,
+  drafts,
   effects,
   onUseDeparture,
 }: StayEffectsProps): React.JSX.Element {
-  const history = useStoreValue(selectHistory);
-  const answers = useStoreValue(selectUkAnswers);
-  const { today } = history;
+  const today = useStoreValue(selectToday);
+  const draft = drafts[drafts.length - 1];
   const over = draft.departure !== null && draft.departure < today;
   return (
     <Column>
       <Row wrap>
         <Heading variant="row" strong>
-          This stay: {stayLength(draft, today)}
+          {drafts.length > 1
+            ? `Saved as ${drafts.length} stays`
+            : `This stay: ${stayLength(draft, today)}`}
         </Heading>
         {draft.arrival > today && <Badge label="Planned" tone="dim" />}
       </Row>
       {effects.map(effect => {
         const { departure, limit } = effect.lastSafe;
-        const prior = priorResidence(history, answers, taxYearOf(effect.day));
-        const offered =
-          !over && limit.kind !== 'horizon' && departure !== draft.departure
-            ? departure
-            : null;
+        // On a stay that fits, the offer would read as advice to stay longer.
+        const needsEnd =
+          draft.departure === null || (breaksRule(effect) && !over);
+        const offered = needsEnd && limit.kind !== 'horizon' ? departure : null;
         return (
           <Notice
             key={effect.rule.id}
@@ -55,9 +56,7 @@ export function StayEffects({
             title={effect.rule.name}
           >
             <Column gap="none" aria-live="polite">
-              <Lines
-                lines={effectLines(effect, overseasThreshold(prior.resident))}
-              />
+              <Lines lines={effectLines(effect)} />
               {offered !== null && (
                 <LinkButton
                   icon="calendar"

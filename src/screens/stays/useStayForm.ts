@@ -5,13 +5,19 @@ import { draftEffects, type DraftEffect } from '../../core/figures';
 import { indexHistory } from '../../core/history';
 import {
   conflictsOf,
+  piecesAround,
   type AcceptedOffers,
   type Conflict,
   type Stay,
   type StayDraft,
 } from '../../core/stays';
 import { useStoreValue } from '../../hooks';
-import { selectRules, selectStays, selectToday } from '../../redux/selectors';
+import {
+  selectRules,
+  selectStays,
+  selectToday,
+  selectUkAnswers,
+} from '../../redux/selectors';
 import {
   stayFormSchema,
   stayFormValues,
@@ -27,7 +33,11 @@ export interface StayForm {
   readonly conflicts: readonly Conflict[];
   readonly effects: readonly DraftEffect[];
   readonly accepted: AcceptedOffers;
+  /** The draft cut to fit between its neighbours, where that is on offer. */
+  readonly pieces: readonly StayDraft[];
+  readonly around: boolean;
   setAccepted(accepted: AcceptedOffers): void;
+  setAround(around: boolean): void;
 }
 
 /** The editor's fields, and what saving them would do to the log and rules. */
@@ -42,6 +52,8 @@ export function useStayForm(
   const history = useMemo(() => indexHistory(stays, today), [stays, today]);
   const rules = useStoreValue(selectRules);
   const [accepted, setAccepted] = useState<AcceptedOffers>({});
+  const [around, setAround] = useState(false);
+  const ukAnswers = useStoreValue(selectUkAnswers);
   const fields = useForm<StayFormValues, unknown, StayDraft>({
     resolver: zodResolver(stayFormSchema),
     mode: 'onChange',
@@ -62,14 +74,19 @@ export function useStayForm(
         exemption,
         note: '',
       }).data ?? null;
+    if (draft === null) {
+      return { draft, conflicts: [], pieces: [], effects: [] };
+    }
+    const edit = { draft, editingId, accepted, around };
+    const conflicts = conflictsOf(history.stays, edit, history.today);
     return {
       draft,
-      conflicts: draft
-        ? conflictsOf(history.stays, { draft, editingId }, history.today)
-        : [],
-      effects: draft
-        ? draftEffects(history, rules, { draft, editingId, accepted })
-        : [],
+      conflicts,
+      pieces:
+        conflicts.length > 0
+          ? piecesAround(history.stays, edit, history.today)
+          : [],
+      effects: draftEffects(history, rules, edit, ukAnswers),
     };
   }, [
     countryCode,
@@ -78,9 +95,18 @@ export function useStayForm(
     exemption,
     history,
     rules,
+    ukAnswers,
     editingId,
     accepted,
+    around,
   ]);
 
-  return { fields, accepted, setAccepted, ...outcome };
+  return {
+    fields,
+    accepted,
+    setAccepted,
+    around: around && outcome.pieces.length > 0,
+    setAround,
+    ...outcome,
+  };
 }

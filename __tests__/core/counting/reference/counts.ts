@@ -128,6 +128,9 @@ export function trialOf(
     ...stays.map(stay => stay.departure ?? Math.max(today, stay.arrival)),
   );
   const before = countsOver(rule, logged, from, lastLogged);
+  const brokenInRunFrom = (date: number) =>
+    before[date - from].daysLeft < (rule.kind === 'watchlist' ? 1 : 0) ||
+    (logged.has(date) && logged.has(date + 1) && brokenInRunFrom(date + 1));
   return (stay: StayDraft) => {
     const last =
       stay.departure === null
@@ -149,9 +152,7 @@ export function trialOf(
       later: later
         ? {
             day: later.date,
-            alreadyBroken:
-              before[later.date - from].daysLeft <
-              (rule.kind === 'watchlist' ? 1 : 0),
+            alreadyBroken: brokenInRunFrom(later.date),
           }
         : null,
     };

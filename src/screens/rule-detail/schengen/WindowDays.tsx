@@ -17,6 +17,7 @@ import {
   windowRuns,
   type WindowRun,
 } from '../../../core/wording';
+import { useFillGap } from '../useFillGap';
 import { WindowPicture } from './WindowPicture';
 
 interface WindowDaysProps {
@@ -30,6 +31,7 @@ export function WindowDays({
   window,
 }: WindowDaysProps): React.JSX.Element {
   const navigation = useNavigation();
+  const fillGap = useFillGap();
   const [listingAll, setListingAll] = useState(false);
   const days = useMemo(() => schengenDays(history), [history]);
   const runs = useMemo(() => windowRuns(days), [days]);
@@ -41,12 +43,11 @@ export function WindowDays({
       onPress={() => {
         const stay = run.first.stays[run.first.stays.length - 1];
         setListingAll(false);
-        navigation.navigate(
-          'StayEditor',
-          stay
-            ? { stayId: stay.id }
-            : { prefill: { arrival: run.from, departure: run.to } },
-        );
+        if (stay) {
+          navigation.navigate('StayEditor', { stayId: stay.id });
+        } else {
+          fillGap(run);
+        }
       }}
     />
   );

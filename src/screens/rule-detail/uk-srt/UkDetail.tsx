@@ -11,6 +11,8 @@ import {
 import { counted, formatRange, formatTaxYear } from '../../../core/calendar';
 import { ukYear, type UkSummary } from '../../../core/uk-srt';
 import {
+  linesOf,
+  openStayAssumption,
   priorResidenceOrigin,
   priorResidenceQuestion,
   ukYearLines,
@@ -67,7 +69,10 @@ export function UkDetail({
               figures.days,
               tense === 'future' ? 'planned midnight' : 'midnight',
             )}
-            lines={ukYearLines(year)}
+            lines={linesOf(
+              ...ukYearLines(year),
+              tense === 'future' && openStayAssumption(summary),
+            )}
           />
         )}
       </Answer>

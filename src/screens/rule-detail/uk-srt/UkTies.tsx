@@ -34,11 +34,9 @@ function rowMeaning(
       priorResident ? 'with' : 'without'
     } prior residence, ${counted(tiesNeeded, 'tie')} would mean residence.`;
   }
-  return `At ${midnights} the table does not apply: ${
-    automaticUk
-      ? 'the automatic UK test is met'
-      : 'you are under the overseas threshold'
-  }.`;
+  return automaticUk
+    ? `At ${midnights} the automatic UK test is met, whatever your ties.`
+    : `At ${midnights} you are under the overseas threshold, so it is not ties that decide.`;
 }
 
 /** Information only: the app asks about no tie, and gives no verdict. */

@@ -8,7 +8,13 @@ import {
 } from '../../../components';
 import { counted } from '../../../core/calendar';
 import { SPT_TOTAL, sptYear, type SptSummary } from '../../../core/us-spt';
-import { line, linesOf, sptVerdict, sptWithPlans } from '../../../core/wording';
+import {
+  line,
+  linesOf,
+  openStayAssumption,
+  sptVerdict,
+  sptWithPlans,
+} from '../../../core/wording';
 import { Answer } from '../Answer';
 import type { DetailProps } from '../detail-props';
 import { HowLong } from '../HowLong';
@@ -27,10 +33,7 @@ export function SptDetail({
   const result = sptYear(history, year);
   const current = result.tense === 'current';
   const figures = result.tense === 'future' ? result.withPlans : result.soFar;
-  const ifLeaving =
-    summary.openStay && result.tense !== 'past'
-      ? ' This assumes that you leave the United States today.'
-      : '';
+  const assumption = result.tense !== 'past' && openStayAssumption(summary);
   return (
     <>
       <YearSwitcher
@@ -43,16 +46,17 @@ export function SptDetail({
         ) : (
           <YearVerdict
             headline={figures.met ? 'Test met' : 'Not met'}
-            lines={[
+            lines={linesOf(
               sptVerdict(result),
               line(
                 `${year} allows ${counted(
                   figures.allowance,
                   'day',
-                )} before the test is met`,
+                )} before the test is met.`,
                 'dim',
               ),
-            ]}
+              assumption,
+            )}
           />
         )}
       </Answer>
@@ -68,13 +72,14 @@ export function SptDetail({
         )}
         <Section title={`What ${year + 1} allows`}>
           <Lines
-            lines={[
+            lines={linesOf(
               line(
                 `Up to ${counted(result.nextYearAllowance, 'US day')} in ${
                   year + 1
-                } without meeting the test, given your logged and planned days.${ifLeaving}`,
+                } without meeting the test, given your logged and planned days.`,
               ),
-            ]}
+              assumption,
+            )}
           />
         </Section>
         <StayShares
