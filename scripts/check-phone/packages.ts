@@ -1,5 +1,7 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import { mentions, need, type Checks } from './check';
-import { filesIn, packageJson, read } from './project';
+import { filesIn, packageJson, read, ROOT } from './project';
 
 function* pins(): Iterable<string> {
   const { dependencies, devDependencies } = packageJson;
@@ -11,10 +13,15 @@ function* pins(): Iterable<string> {
 
 function* patches(): Iterable<string> {
   for (const patch of filesIn('patches', /\.patch$/)) {
-    const [, file, hunks] = read(patch).split(/^\+\+\+ b\/(.+)$/m);
-    const installed = read(file);
-    for (const [, removed] of hunks.matchAll(/^-(.*\S.*)$/gm)) {
-      yield* need(!installed.includes(removed), `${patch} is not applied`);
+    for (const diff of read(patch)
+      .split(/^diff .*$/m)
+      .slice(1)) {
+      const [, file, hunks] = diff.split(/^\+\+\+ b\/(.+)$/m);
+      const installed = existsSync(join(ROOT, file)) ? read(file) : '';
+      for (const [, sign, line] of hunks.matchAll(/^([+-])(.*\S.*)$/gm)) {
+        const isApplied = installed.includes(line) === (sign === '+');
+        yield* need(isApplied, `${patch} is not applied: run npm ci`);
+      }
     }
   }
 }
