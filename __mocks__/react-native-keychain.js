@@ -18,6 +18,11 @@ module.exports = {
     return { service: options.service, storage: options.storage };
   },
   async resetGenericPassword({ service }) {
+    const failure = state.deleteFailure;
+    state.deleteFailure = null;
+    if (failure) {
+      throw failure;
+    }
     state.items.delete(service);
     return true;
   },
@@ -26,7 +31,11 @@ module.exports = {
   __failReads(readsFail = true) {
     state.readsFail = readsFail;
   },
+  __failNextDelete(error) {
+    state.deleteFailure = error;
+  },
   __reset() {
+    state.deleteFailure = null;
     state.items.clear();
     state.readsFail = false;
   },

@@ -30,10 +30,15 @@ export function useViewingCopy(
         setState(next);
       }
     };
+    const goOn = (done: number): void => {
+      // Stops the work and deletes its output before iOS suspends the app.
+      if (!isCurrent) {
+        throw new Error('The viewer has closed.');
+      }
+      show({ stage: 'decrypting', done });
+    };
     const opening = dispatch(
-      fromVault(vault =>
-        vault.attachments.open(id, done => show({ stage: 'decrypting', done })),
-      ),
+      fromVault(vault => vault.attachments.open(id, goOn)),
     );
     opening.then(
       copy =>

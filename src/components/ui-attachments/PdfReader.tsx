@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SPACE } from '../../themes';
 import { GlyphButton, PillButton } from '../ui-buttons';
 import { TextField } from '../ui-fields';
-import { Row } from '../ui-layout';
+import { Column, Row } from '../ui-layout';
 import { Words } from '../ui-texts';
 import type { PdfHandle } from './pdf-surface-props';
 import { PdfSurface } from './PdfSurface';
@@ -77,9 +77,11 @@ export function PdfReader({
           disabled={!shown || shown.page <= 1}
           onPress={() => shown && surface.current?.setPage(shown.page - 1)}
         />
-        <Words grow centred aria-live="polite">
-          {shown ? `Page ${shown.page} of ${shown.count}` : 'Opening'}
-        </Words>
+        <Column grow aria-live="polite">
+          <Words centred>
+            {shown ? `Page ${shown.page} of ${shown.count}` : 'Opening'}
+          </Words>
+        </Column>
         <GlyphButton
           icon="next"
           label="Next page"

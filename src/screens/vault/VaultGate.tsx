@@ -4,6 +4,7 @@ import { Page } from '../../components';
 import { useStoreDispatch, useStoreValue, useTask } from '../../hooks';
 import { unlockVault } from '../../redux/thunks/vault-thunks';
 import { hideFromCapture } from '../../services/privacy/privacy-service';
+import { BlankWhileAway } from './BlankWhileAway';
 import { VaultLock } from './VaultLock';
 
 interface VaultGateProps {
@@ -41,7 +42,7 @@ export function VaultGate({
   );
 
   return isOpen ? (
-    children
+    <BlankWhileAway>{children}</BlankWhileAway>
   ) : (
     <Page title="Vault" inTabs={!onBack} onBack={onBack}>
       <VaultLock
