@@ -9,6 +9,7 @@ import {
   setNow,
   settle,
 } from '../support/app';
+import { deleteAllData } from '../support/erase';
 import { mockStore } from '../support/turbo-modules';
 
 const BUY = 'Buy for €9.99';
@@ -173,6 +174,25 @@ test('after a reinstall, Restore brings the upgrade back', async () => {
   await openTab('Settings');
   await tap('Restore purchase');
   screen.getByText('Upgrade restored');
+  await expectUpgrade(app, justChecked());
+});
+
+test('a buyer is upgraded again after "Delete all data"', async () => {
+  mockStore.set({ holding: 'purchased' });
+  const app = await launch({ settings: CACHED });
+  await deleteAllData();
+  screen.getByRole('button', { name: 'Get started' });
+  await expectUpgrade(app, justChecked());
+});
+
+test('after "Delete all data" offline, the next check upgrades', async () => {
+  mockStore.set({ holding: 'purchased', network: 'offline' });
+  const app = await launch({ settings: CACHED });
+  await deleteAllData();
+  await expectUpgrade(app, FREE);
+
+  mockStore.set({ network: 'online' });
+  await comeBackAt('2027-01-08');
   await expectUpgrade(app, justChecked());
 });
 
