@@ -71,9 +71,9 @@ export function PeriodSwitcher({
           <Glyph name="down" size={16} tone="ok" />
         </Tappable>
       ) : (
-        <Heading aria-live="polite" {...text}>
-          {title}
-        </Heading>
+        <Row aria-live="polite" style={styles.title}>
+          <Heading {...text}>{title}</Heading>
+        </Row>
       )}
       <Step to={next} forward />
     </Row>

@@ -40,6 +40,10 @@ export function TextField({
           aria-label={label}
           placeholderTextColor={palette.textDim}
           selectionColor={palette.accent}
+          // iOS scrolls a multiline field into view only if it cannot scroll itself.
+          scrollEnabled={
+            input.multiline ? input.numberOfLines !== undefined : undefined
+          }
           {...input}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}

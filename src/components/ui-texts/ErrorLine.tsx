@@ -1,4 +1,5 @@
-import React from 'react';
+import React, { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { Words } from './Words';
 
 interface ErrorLineProps {
@@ -8,8 +9,14 @@ interface ErrorLineProps {
 export function ErrorLine({
   message,
 }: ErrorLineProps): React.JSX.Element | null {
+  // A phone's screen reader does not speak an alert by itself.
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
   return message ? (
-    <Words role="alert" aria-live="polite" variant="caption" tone="danger">
+    <Words role="alert" variant="caption" tone="danger">
       {message}
     </Words>
   ) : null;

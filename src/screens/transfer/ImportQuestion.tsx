@@ -1,6 +1,7 @@
 import React from 'react';
 import {
   CountryField,
+  Column,
   ErrorLine,
   OptionList,
   Page,
@@ -34,9 +35,9 @@ export function ImportQuestion({
       onBack={onBack}
       footer={error && <ErrorLine message={error} />}
     >
-      <Words variant="row" aria-live="polite">
-        {question.text}
-      </Words>
+      <Column aria-live="polite">
+        <Words variant="row">{question.text}</Words>
+      </Column>
       {options.length > 0 && (
         <OptionList
           boxed
