@@ -56,8 +56,9 @@ describe.each([
     expectNothingLeft();
   });
 
-  it('leaves no document for the next launch', async () => {
+  it('leaves no document or alert for the next launch', async () => {
     await restartApp();
+    expect(phoneAlerts.__pending()).toEqual([]);
     expect(sealedFiles()).toEqual([]);
     expect(filesHolding(sealed)).toEqual([]);
   });

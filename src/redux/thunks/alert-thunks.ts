@@ -20,6 +20,10 @@ const reconcile = (): Thunk => async (dispatch, getState, services) => {
   const allowed = await notifier.isAllowed();
   dispatch(alertsChanged({ allowed }));
   if (!getState().session.onboarded) {
+    // "Delete all data" may have been cut short before it reached the alerts.
+    if (getState().settings.disclaimerAcceptedAt === null) {
+      await notifier.clear();
+    }
     return;
   }
   const [stored, documents, pendingIds] = await Promise.all([

@@ -74,7 +74,8 @@ export const eraseEverything =
         flags.clear(),
       ]);
       dispatch(recordErased());
+    }).finally(() => {
+      // The upgrade belongs to the store account, not to the data.
+      dispatch(refreshUpgrade());
     });
-    // The upgrade belongs to the store account, not to the data.
-    dispatch(refreshUpgrade());
   };
