@@ -25,14 +25,20 @@ export function setNow(when) {
   jest.spyOn(Date, 'now').mockReturnValue(time);
 }
 
-/** Waits until the app has nothing left to write. */
+/**
+ * Waits until the app has nothing left to do. Each SQLite call takes a turn of
+ * the event loop, so it counts turns, which a busy machine does not stretch.
+ */
 export async function settle() {
-  await act(async () => {
-    for (let round = 0; round < 3; round++) {
-      await new Promise(resolve => setTimeout(resolve, 5));
+  for (let round = 0; round < 3; round++) {
+    await act(async () => {
+      await new Promise(resolve => setTimeout(resolve, 2));
+      for (let turn = 0; turn < 40; turn++) {
+        await new Promise(resolve => setImmediate(resolve));
+      }
       await running?.services.inTurn(async () => undefined);
-    }
-  });
+    });
+  }
 }
 
 let nextId = 0;
