@@ -128,7 +128,7 @@ export function trialOf(
     ...stays.map(stay => stay.departure ?? Math.max(today, stay.arrival)),
   );
   const before = countsOver(rule, logged, from, lastLogged);
-  const brokenInRunFrom = (date: number) =>
+  const brokenInRunFrom = (date: number): boolean =>
     before[date - from].daysLeft < (rule.kind === 'watchlist' ? 1 : 0) ||
     (logged.has(date) && logged.has(date + 1) && brokenInRunFrom(date + 1));
   return (stay: StayDraft) => {
