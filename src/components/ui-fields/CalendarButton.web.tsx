@@ -1,4 +1,5 @@
-import React, { useRef } from 'react';
+import React, { useRef, useState } from 'react';
+import { flushSync } from 'react-dom';
 import { View } from 'react-native';
 import { FIRST_DAY, LAST_DAY, isoOf, parseIso } from '../../core/calendar';
 import { GlyphButton } from '../ui-buttons';
@@ -11,25 +12,28 @@ export function CalendarButton({
   onPick,
 }: CalendarButtonProps): React.JSX.Element {
   const input = useRef<HTMLInputElement>(null);
+  // A date input is slow to make, so it waits for the first tap.
+  const [used, setUsed] = useState(false);
+  const open = (): void => {
+    flushSync(() => setUsed(true));
+    input.current?.showPicker();
+  };
   return (
     <View>
-      <input
-        ref={input}
-        type="date"
-        aria-hidden
-        tabIndex={-1}
-        min={isoOf(FIRST_DAY)}
-        max={isoOf(LAST_DAY)}
-        value={isoOf(day)}
-        onChange={event => onPick(parseIso(event.target.value) ?? day)}
-        style={unseen}
-      />
-      <GlyphButton
-        icon="calendar"
-        tone="ok"
-        label={label}
-        onPress={() => input.current?.showPicker()}
-      />
+      {used && (
+        <input
+          ref={input}
+          type="date"
+          aria-hidden
+          tabIndex={-1}
+          min={isoOf(FIRST_DAY)}
+          max={isoOf(LAST_DAY)}
+          value={isoOf(day)}
+          onChange={event => onPick(parseIso(event.target.value) ?? day)}
+          style={unseen}
+        />
+      )}
+      <GlyphButton icon="calendar" tone="ok" label={label} onPress={open} />
     </View>
   );
 }

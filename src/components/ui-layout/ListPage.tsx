@@ -22,6 +22,7 @@ export function ListPage<Item>({
       <FlatList
         keyboardShouldPersistTaps="handled"
         windowSize={5}
+        maxToRenderPerBatch={4}
         ItemSeparatorComponent={ListGap}
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={<Column gap="medium">{children}</Column>}

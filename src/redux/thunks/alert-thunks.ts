@@ -12,8 +12,11 @@ import type { Thunk, Watcher } from '../types';
 /** About a frame's work on decades of history. */
 const RULES_PER_SLICE = 10;
 
+/** A timer of zero can run before the frame that it was meant to wait for. */
+const TWO_FRAMES_MS = 34;
+
 const letScreenDraw = (): Promise<void> =>
-  new Promise(resolve => setTimeout(resolve, 0));
+  new Promise(resolve => setTimeout(resolve, TWO_FRAMES_MS));
 
 const reconcile = (): Thunk => async (dispatch, getState, services) => {
   const { alertCourier, alertLog, clock, database, notifier } = services;

@@ -9,7 +9,9 @@ import {
   PillButton,
   Words,
 } from '../../components';
+import type { RuleSummary } from '../../core/figures';
 import type { Rule } from '../../core/rules';
+import { cardWords } from '../../core/wording';
 import { useStoreValue } from '../../hooks';
 import { selectCardRules, selectRuleSummary } from '../../redux/selectors';
 import { AlertsOffBanner } from '../alerts/AlertsOffBanner';
@@ -19,9 +21,19 @@ import { PriorResidencePrompt } from './PriorResidencePrompt';
 import { UnsettledTripPrompt } from './UnsettledTripPrompt';
 import { Whereabouts } from './Whereabouts';
 
+/** An edit changes few cards, and drawing one costs more than counting it. */
+function readsTheSame(a: RuleSummary, b: RuleSummary): boolean {
+  const said = (summary: RuleSummary): string =>
+    JSON.stringify(cardWords(summary));
+  return a === b || (a.rule === b.rule && said(a) === said(b));
+}
+
 const LiveCard = memo(function LiveCardView({ rule }: { rule: Rule }) {
   const navigation = useNavigation();
-  const summary = useStoreValue(state => selectRuleSummary(state, rule));
+  const summary = useStoreValue(
+    state => selectRuleSummary(state, rule),
+    readsTheSame,
+  );
   return (
     <SummaryCard
       summary={summary}

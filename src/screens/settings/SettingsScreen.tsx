@@ -103,8 +103,8 @@ export function SettingsScreen(): React.JSX.Element {
           />
         </Column>
       </Section>
-      <AlertSettings />
       <BelowFold>
+        <AlertSettings />
         <TransferSettings />
         <UpgradeSettings />
         <Section title="This app">

@@ -1,4 +1,4 @@
-import React, { useCallback, useMemo, useState } from 'react';
+import React, { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useNavigation } from '@react-navigation/native';
 import {
   EmptyState,
@@ -81,6 +81,21 @@ export function TimelineScreen(): React.JSX.Element {
     [history, navigation],
   );
 
+  // The calendar is drawn first; the list and its stripes follow.
+  const rows = useDeferredValue<readonly Stay[] | null>(listed, null);
+  const stripePlace = useDeferredValue(calendar.placeOf);
+  const renderStay = useCallback(
+    ({ item }: { item: Stay }) => (
+      <StayCard
+        stay={item}
+        today={today}
+        colour={countryInks[stripePlace(item.countryCode)]}
+        onOpen={openStay}
+      />
+    ),
+    [today, countryInks, stripePlace, openStay],
+  );
+
   if (stays.length === 0) {
     return (
       <Page inTabs title="Timeline">
@@ -101,21 +116,14 @@ export function TimelineScreen(): React.JSX.Element {
       trailing={<ExportButton />}
       floating={<FloatingAddButton label="Add a stay" onPress={addStay} />}
       list={{
-        data: listed,
+        data: rows,
         initialNumToRender: 5,
-        ListEmptyComponent: (
+        ListEmptyComponent: rows && (
           <Words tone="dim">
             No stays in this country. Change the filter to see the others.
           </Words>
         ),
-        renderItem: ({ item }) => (
-          <StayCard
-            stay={item}
-            today={today}
-            colour={countryInks[calendar.placeOf(item.countryCode)]}
-            onOpen={openStay}
-          />
-        ),
+        renderItem: renderStay,
       }}
     >
       <MonthSwitcher
