@@ -1,4 +1,4 @@
-import { taxYearOf, type Day } from '../calendar';
+import { taxYearOf, type Day, type DayRange } from '../calendar';
 import {
   brokenTripOn,
   firstBrokenDay,
@@ -14,7 +14,7 @@ import {
   type Reading,
   type SafeUntil,
 } from '../forecast';
-import { indexHistory, intersect, type History } from '../history';
+import { indexHistory, intersect, staysIn, type History } from '../history';
 import { coversCountry, type Rule } from '../rules';
 import type { UkAnswers } from '../settings';
 import {
@@ -84,7 +84,10 @@ export function draftEffects(
           : null,
       taxYears:
         rule.kind === 'uk_srt'
-          ? taxYearsOver(withDraft(), ukAnswers, since, effect.day)
+          ? taxYearsOver(others, draft, ukAnswers, {
+              from: since,
+              to: effect.day,
+            })
           : [],
     });
   }
@@ -136,11 +139,19 @@ function historyAround(
 }
 
 function taxYearsOver(
-  history: History,
+  others: History,
+  draft: StayDraft,
   answers: UkAnswers,
-  from: Day,
-  to: Day,
+  { from, to }: DayRange,
 ): UkYear[] {
+  // Only UK stays bear on these figures, and they are quicker to index alone.
+  const history = indexHistory(
+    applyChange(staysIn(others, ['GB']), {
+      saved: [asStay(draft, DRAFT_ID)],
+      removedIds: [],
+    }),
+    others.today,
+  );
   const last = taxYearOf(to);
   const count = Math.min(last - taxYearOf(from) + 1, TAX_YEARS_SHOWN);
   return Array.from({ length: count }, (_, index) =>
