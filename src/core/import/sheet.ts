@@ -12,6 +12,7 @@ import { Question, type Answers } from './question';
 import { Fault, rowReader, type Layout } from './row-reader';
 import { readRows, type SheetRow } from './rows';
 import { findTable } from './table';
+import { mindingUsStates } from './us-states';
 
 export interface ReadRow {
   readonly row: SheetRow;
@@ -75,7 +76,12 @@ export function readSheet(
     startSide:
       answers.startColumn === undefined ? findStartSide(rows, pair, order) : 0,
     order,
-    readCountry,
+    readCountry: mindingUsStates(
+      readCountry,
+      typeof country === 'number'
+        ? rows.map(({ cells }) => cells[country] ?? '')
+        : [],
+    ),
     traveller: answers.traveller ?? null,
     isOwnExport: CSV_HEADINGS.every(
       (heading, index) => table.columns[index]?.heading === heading,
