@@ -8,7 +8,7 @@ import {
 import { countryName } from '../countries';
 import type { OutlookDay } from '../figures';
 import type { History } from '../history';
-import { isOwnRule, type Rule } from '../rules';
+import { fewestDaysLeft, isOwnRule, type Rule } from '../rules';
 import {
   daysLeftCaption,
   purposeOf,
@@ -75,7 +75,7 @@ function adviceOn(history: History, rule: Rule, reading: OutlookDay): string {
       rule,
     )}.`;
   }
-  if (daysLeft < (rule.kind === 'watchlist' ? 1 : 0)) {
+  if (daysLeft < fewestDaysLeft(rule)) {
     return '';
   }
   const lastDay = lastDayFrom(history, rule, day);

@@ -10,7 +10,7 @@ import {
   type Windows,
 } from '../forecast';
 import { countIn, staysIn, type History } from '../history';
-import type { Rule } from '../rules';
+import { fewestDaysLeft, type Rule } from '../rules';
 
 function windowsOf({
   windowType,
@@ -45,8 +45,7 @@ export function ownMeter(history: History, rule: Rule, since: Day): Meter {
   return dateMeter(history, stays, {
     ...windows,
     rule,
-    // Some countries treat day 183 itself as residence.
-    fewestLeft: rule.kind === 'watchlist' ? 1 : 0,
+    fewestLeft: fewestDaysLeft(rule),
     scopeOf: ({ countryCode }) => (countries.has(countryCode) ? scope : null),
     daysLeft: (days, day) =>
       rule.limitDays - countIn(days, windows.windowOn(day).from, day),

@@ -1,7 +1,7 @@
 import { formatDay } from '../calendar';
 import { countryInSentence } from '../countries';
 import type { SafeUntil, StayLimit, Summary } from '../forecast';
-import type { Rule } from '../rules';
+import { fewestDaysLeft, type Rule } from '../rules';
 import { assumedLeaving, withinLimit } from './limits';
 import { line, type Line, type Tone } from './line';
 import { tripName } from './stays';
@@ -55,7 +55,7 @@ export function leaveBy({
       tone: soon ? 'warning' : 'plain',
     };
   }
-  if (daysLeft >= (rule.kind === 'watchlist' ? 1 : 0)) {
+  if (daysLeft >= fewestDaysLeft(rule)) {
     return { headline: 'Leave today', reason, tone: 'danger' };
   }
   if (rule.kind === 'uk_srt' && daysLeft === -1) {
