@@ -29,7 +29,6 @@ import plane from '../assets/icons/plane.png';
 import previous from '../assets/icons/chevron-left.png';
 import restore from '../assets/icons/rotate-ccw.png';
 import rules from '../assets/icons/list-checks.png';
-import search from '../assets/icons/search.png';
 import settings from '../assets/icons/settings.png';
 import share from '../assets/icons/share.png';
 import shield from '../assets/icons/shield-check.png';
@@ -70,7 +69,6 @@ export const ICONS = {
   previous,
   restore,
   rules,
-  search,
   settings,
   share,
   shield,

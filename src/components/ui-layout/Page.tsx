@@ -18,7 +18,6 @@ export interface PageProps extends Partial<TitleBarProps> {
   /** Stays in view above the keyboard: the main action and its error. */
   footer?: React.ReactNode;
   floating?: React.ReactNode;
-  scrollRef?: React.Ref<ScrollView>;
 }
 
 export function Page({
@@ -28,7 +27,6 @@ export function Page({
   banner,
   footer,
   floating,
-  scrollRef,
   title,
   ...bar
 }: PageProps): React.JSX.Element {
@@ -53,7 +51,6 @@ export function Page({
           <View style={styles.fill}>{children}</View>
         ) : (
           <ScrollView
-            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.content,

@@ -22,5 +22,3 @@ export const newPassphraseSchema = z
       canonicalPassphrase(passphrase) === canonicalPassphrase(repeated),
     { path: ['repeated'], message: 'The two passphrases differ.' },
   );
-
-export type NewPassphrase = z.infer<typeof newPassphraseSchema>;
